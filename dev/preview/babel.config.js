@@ -1,0 +1,1 @@
+module.exports = require("@jotwren/mobile/babel.config");

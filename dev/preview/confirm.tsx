@@ -1,0 +1,29 @@
+import type { Question } from "@jotwren/mobile/src/ports";
+import { createRoot } from "react-dom/client";
+
+import { Dialog } from "./Dialog";
+
+export async function confirm(question: Question): Promise<boolean> {
+  const root = createRoot(document.createElement("div"));
+  const confirmed = await new Promise<boolean>((answer) =>
+    root.render(
+      <Dialog title={question.title} onDismiss={() => answer(false)}>
+        <p>{question.message}</p>
+        <footer>
+          <button type="button" onClick={() => answer(false)}>
+            {question.cancelLabel ?? "Cancel"}
+          </button>
+          <button
+            type="button"
+            className={question.destructive ? "destructive" : undefined}
+            onClick={() => answer(true)}
+          >
+            {question.confirmLabel}
+          </button>
+        </footer>
+      </Dialog>,
+    ),
+  );
+  root.unmount();
+  return confirmed;
+}
