@@ -10,6 +10,9 @@ import type { Student } from "@jotwren/domain/student";
 import type { SettingsChange, User } from "@jotwren/domain/user";
 import type { StoreApi } from "zustand/vanilla";
 
+import type { Shelves } from "./cache/shelves";
+import type { ItemsByKey } from "./queue/queueItem";
+
 export type SyncState = "queued" | "synced" | "failed";
 
 /** A record as screens show it: the queue laid over the cache. */
@@ -17,6 +20,9 @@ export type Shown<Stored> = Omit<Stored, "version"> & { syncState: SyncState };
 
 /** Its goals are in order, archived ones included. */
 export type ShownChart = Shown<Chart> & { goals: Shown<Goal>[] };
+
+/** One student's share of the cache and of the queue. */
+export type Layers = { shelves: Shelves; queued: ItemsByKey };
 
 /**
  * All that the phone holds on one student. It is a new object only when that student's
@@ -30,6 +36,8 @@ export type StudentFile = {
   downloaded: boolean;
   /** This month is always in memory. Earlier ones come with `openStudent`. */
   history: "closed" | "open" | "unreadable";
+  /** Not for screens, which read records through `studentFile.ts`. */
+  layers: Layers;
 };
 
 /** A change that has not reached the server, in words for the sync list. */
@@ -54,7 +62,7 @@ export type LogbookState = {
   rosterKnown: boolean;
   /** In the order in which they will be sent. */
   unsent: UnsentChange[];
-  /** "unreachable": the phone has a network, but the last request got no reply of ours. */
+  /** "unreachable": the phone has a network, but the last request got a 5xx or no reply of ours. */
   connection: "online" | "offline" | "unreachable";
 };
 

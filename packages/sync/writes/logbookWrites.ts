@@ -1,0 +1,22 @@
+import type { LogbookWrites } from "../logbookTypes";
+import { chartWrites } from "./chartWrites";
+import { noteWrites } from "./noteWrites";
+import { studentWrites } from "./studentWrites";
+import { createWrite, type WriteOptions } from "./write";
+import { requireSoundSchoolYear } from "./writeRules";
+
+export function logbookWrites(
+  options: WriteOptions & { newId(): string },
+): LogbookWrites {
+  const write = createWrite(options);
+  return {
+    ...studentWrites(write, options.newId),
+    ...noteWrites(write, options.newId),
+    ...chartWrites(write),
+    changeSettings: (record) =>
+      write((context) => {
+        requireSoundSchoolYear(record, context);
+        return { student: null, change: { kind: "settings", record } };
+      }),
+  };
+}
