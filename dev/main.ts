@@ -1,0 +1,97 @@
+import { runCommand } from "@jotwren/backend/command";
+import { connectDatabase } from "@jotwren/database/connect";
+import { migrateDatabase } from "@jotwren/database/migrate";
+import concurrently from "concurrently";
+
+import { createDatabaseIfMissing } from "./createDatabase";
+import { devDatabaseUrl } from "./databaseUrl";
+import { EXPO_ENV } from "./expoEnv";
+import type { Login } from "./logins";
+import { lanHost, requireFreePort, untilListening } from "./network";
+import { seededLogins, seedIfEmpty } from "./seed";
+
+type ServerPorts = { api: number; metro: number; preview: number };
+
+await runCommand(async () => {
+  const host = lanHost();
+  const ports = {
+    api: await requireFreePort("PORT", 3000),
+    metro: await requireFreePort("METRO_PORT", 8081),
+    preview: await requireFreePort("PREVIEW_PORT", 8082),
+  };
+  const logins = await prepareDatabase(devDatabaseUrl());
+
+  void announceWhenUp(host, ports, logins);
+  await runServers(host, ports);
+});
+
+async function prepareDatabase(url: string): Promise<Login[]> {
+  await createDatabaseIfMissing(url);
+  const db = connectDatabase(url);
+  try {
+    await migrateDatabase(db);
+    await seedIfEmpty(db);
+    return await seededLogins(db);
+  } finally {
+    await db.$client.end();
+  }
+}
+
+/** Runs until Ctrl-C, or until one of them stops, which stops the others. */
+async function runServers(host: string, ports: ServerPorts): Promise<void> {
+  const { result } = concurrently(
+    [
+      {
+        name: "api",
+        command: "tsx watch --clear-screen=false dev/server.ts",
+        env: { PORT: ports.api },
+      },
+      {
+        name: "phone",
+        cwd: "apps/mobile",
+        command: `expo start --dev-client --port ${ports.metro}`,
+        env: {
+          ...EXPO_ENV,
+          APP_VARIANT: "development",
+          EXPO_PUBLIC_API_URL: `http://${host}:${ports.api}`,
+          REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        },
+      },
+      {
+        name: "preview",
+        cwd: "dev/preview",
+        command: `expo start --port ${ports.preview}`,
+        env: {
+          ...EXPO_ENV,
+          EXPO_PUBLIC_API_URL: `http://localhost:${ports.api}`,
+        },
+      },
+    ],
+    { killOthersOn: ["failure", "success"], prefixColors: "auto" },
+  );
+  await result.catch(() => {
+    process.exitCode = 1;
+  });
+}
+
+async function announceWhenUp(
+  host: string,
+  ports: ServerPorts,
+  logins: Login[],
+): Promise<void> {
+  const loginLines = logins.map(
+    ({ email, password }) => `${email} / ${password}`,
+  );
+  await Promise.all(Object.values(ports).map(untilListening));
+  console.log(`
+Jotwren is running. Ctrl-C stops it.
+
+  Browser preview    http://localhost:${ports.preview}  (the first load takes a minute)
+  Metro for a phone  http://${host}:${ports.metro}
+  API                http://${host}:${ports.api}
+
+Test logins:
+
+  ${loginLines.join("\n  ") || "None: this database has accounts of its own."}
+`);
+}
