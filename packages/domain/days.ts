@@ -32,8 +32,21 @@ export function mondayOf(day: Day): Day {
   return shiftDay(day, -daysSinceMonday);
 }
 
+export function fridayOf(monday: Day): Day {
+  return shiftDay(monday, 4);
+}
+
+export function weeksBetween(earlierMonday: Day, laterMonday: Day): number {
+  return Math.round(dayjs(laterMonday).diff(earlierMonday, "week", true));
+}
+
 export function schoolDaysOf(monday: Day): Day[] {
   return [0, 1, 2, 3, 4].map((offset) => shiftDay(monday, offset));
+}
+
+export function isSchoolDay(day: Day): boolean {
+  const weekday = dayjs(day).day();
+  return weekday >= 1 && weekday <= 5;
 }
 
 /** The days that take notes and marks. The school year's end never blocks logging. */

@@ -14,11 +14,12 @@ export function textLength(text: string): number {
   return [...cleanText(text)].length;
 }
 
+export function tooLongMessage(limit: number): string {
+  return `Shorten this to ${limit} characters or fewer.`;
+}
+
 export function textUpTo(limit: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(cleanText)
-    .max(limit, `Shorten this to ${limit} characters or fewer.`);
+  return z.string().overwrite(cleanText).max(limit, tooLongMessage(limit));
 }
 
 /** The form in which names are compared: blind to case, accents and extra spaces. */
