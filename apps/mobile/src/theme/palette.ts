@@ -9,6 +9,7 @@ const light = {
   muted: "#5F5954",
   /** Only for what is switched off: it is too faint to read as body text. */
   disabled: "#A8A29E",
+  switchThumb: "#FFFFFF",
   primary: "#1C1917",
   onPrimary: "#FAFAF9",
   accentOnPrimary: "#FBBF24",
@@ -51,6 +52,7 @@ const dark: Palette = {
   ink: "#F5F5F4",
   muted: "#B5AFAA",
   disabled: "#6B645E",
+  switchThumb: "#FFFFFF",
   primary: "#F5F5F4",
   onPrimary: "#1C1917",
   accentOnPrimary: "#92400E",

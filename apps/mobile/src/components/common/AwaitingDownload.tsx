@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+
+import CloudOff from "lucide-react-native/icons/cloud-off";
+
+import { useLogbook, useLogbookState } from "../../state/contexts";
+import { useSubmission } from "../../state/useSubmission";
+import { Button } from "./Button";
+import { Loading } from "./Loading";
+import { Placard } from "./Placard";
+
+/** Stands in for records that have never been on this phone, such as "this chart". */
+export function AwaitingDownload({ what }: { what: string }): ReactNode {
+  const logbook = useLogbook();
+  const connection = useLogbookState((state) => state.connection);
+  const retry = useSubmission();
+
+  if (connection === "online") return <Loading label={`Downloading ${what}`} />;
+  return (
+    <Placard
+      icon={CloudOff}
+      title="Not downloaded yet"
+      message={`Jotwren will download ${what} as soon as it can reach your school’s server.`}
+    >
+      <Button
+        label="Try again"
+        look="outline"
+        busy={retry.busy}
+        onPress={() => retry.run(logbook.sync)}
+      />
+    </Placard>
+  );
+}

@@ -1,0 +1,28 @@
+import { type ReactNode, useEffect } from "react";
+
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { AccessibilityInfo, View } from "react-native";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+/** Draws nothing without a message. */
+export function FieldError({
+  message,
+}: {
+  message?: string | null;
+}): ReactNode {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
+  return (
+    <View className="flex-row gap-1.5">
+      <Icon glyph={CircleAlert} color="danger" size={18} />
+      <Text role="alert" variant="label" color="danger" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}
