@@ -1,0 +1,18 @@
+import { useCallback } from "react";
+
+import { useFocusEffect } from "@react-navigation/native";
+
+import { useLogbook } from "../../state/contexts";
+
+const POLL_MS = 30_000;
+
+/** Brings in colleagues' changes twice a minute while the screen is in front. */
+export function useColleagueUpdates(): void {
+  const logbook = useLogbook();
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(() => logbook.sync(), POLL_MS);
+      return () => clearInterval(timer);
+    }, [logbook]),
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+
+import { type Day, isWithin, mondayOf } from "@jotwren/domain/days";
+import { dayStatusesIn, notesIn } from "@jotwren/sync/studentFile";
+import { View } from "react-native";
+
+import { useLoggableDays } from "../../state/useToday";
+import { dayHeading } from "../../words/dates";
+import { commentsOn, type OpenChart, weekOf } from "../chart/shownWeek";
+import { Section } from "../common/Section";
+import { Sheet } from "../common/Sheet";
+import { LoggedNote } from "../note/LoggedNote";
+import { Attendance } from "./Attendance";
+import { DayCommentField } from "./DayCommentField";
+import { DayMarks } from "./DayMarks";
+import { MarkRestButton } from "./MarkRestButton";
+import { QuotedComment } from "./QuotedComment";
+
+export type OpenDay = { date: Day; focusComment: boolean };
+
+type Props = { open: OpenChart; day: OpenDay; onClosed(): void };
+
+export function DaySheet({
+  open,
+  day: { date, focusComment },
+  onClosed,
+}: Props): ReactNode {
+  const { file, chart } = open;
+  const loggable = useLoggableDays();
+  const thatDay = { from: date, to: date };
+  const editable = isWithin(date, loggable) && !chart.archived;
+  const { current, earlier } = commentsOn(open, date);
+  const away = dayStatusesIn(file, thatDay)[0]?.status ?? null;
+  const notes = notesIn(file, thatDay);
+  const goals = weekOf(open, mondayOf(date), loggable).rows.map(
+    (row) => row.goal,
+  );
+
+  return (
+    <Sheet title={dayHeading(date, loggable.to)} onClosed={onClosed}>
+      <View className="gap-4">
+        {editable && (
+          <DayCommentField
+            chart={chart}
+            date={date}
+            saved={current}
+            autoFocus={focusComment}
+          />
+        )}
+        {!editable && current && <QuotedComment comment={current} />}
+        {earlier.length > 0 && (
+          <Section title="Earlier">
+            {earlier.map((comment) => (
+              <QuotedComment key={comment.authorId} comment={comment} />
+            ))}
+          </Section>
+        )}
+        {editable && (
+          <Attendance studentId={chart.studentId} date={date} away={away} />
+        )}
+        {editable && !away && <MarkRestButton open={open} date={date} />}
+        {goals.length > 0 && <DayMarks file={file} goals={goals} date={date} />}
+        {notes.length > 0 && (
+          <Section title="Notes from this day">
+            {notes.map((note) => (
+              <LoggedNote key={note.id} note={note} />
+            ))}
+          </Section>
+        )}
+      </View>
+    </Sheet>
+  );
+}

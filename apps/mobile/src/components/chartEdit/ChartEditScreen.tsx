@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from "react";
+
+import { zodResolver } from "@hookform/resolvers/zod";
+import { dayOf } from "@jotwren/domain/days";
+import { LIMITS } from "@jotwren/domain/limits";
+import Archive from "lucide-react-native/icons/archive";
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
+import { useForm } from "react-hook-form";
+
+import type { ScreenProps } from "../../navigation/routes";
+import { useDiscardGuard } from "../../navigation/useDiscardGuard";
+import { useScreenSubmission } from "../../navigation/useScreenSubmission";
+import { useLogbook, usePorts } from "../../state/contexts";
+import { Button } from "../common/Button";
+import { FormField } from "../common/FormField";
+import { FormScreen } from "../common/FormScreen";
+import {
+  blankChart,
+  changedChart,
+  changedGoals,
+  chartDraftOf,
+  chartDraftSchema,
+  type EditedChart,
+} from "./chartDraft";
+import { GoalsEditor } from "./GoalsEditor";
+
+export function ChartEditScreen({
+  navigation,
+  route,
+}: ScreenProps<"ChartEdit">): ReactNode {
+  const { studentId, chart: opened } = route.params;
+  const logbook = useLogbook();
+  const { newId, now } = usePorts();
+  const submission = useScreenSubmission();
+  const [defaultValues] = useState(() =>
+    opened ? chartDraftOf(opened) : blankChart(newId),
+  );
+  const form = useForm({
+    resolver: zodResolver(chartDraftSchema),
+    defaultValues,
+  });
+  const guard = useDiscardGuard(form.formState.isDirty);
+
+  async function save(edited: EditedChart): Promise<void> {
+    const chart = changedChart(edited, opened);
+    if (chart) await logbook.saveChart(studentId, chart);
+    for (const goal of changedGoals(edited, opened, dayOf(now()))) {
+      await logbook.saveGoal(studentId, goal);
+    }
+    guard.release();
+    if (opened) navigation.goBack();
+    else navigation.replace("ChartWeek", { studentId, chartId: edited.id });
+  }
+
+  function archiveOrRestore(edited: EditedChart): Promise<void> {
+    return save({ ...edited, archived: !edited.archived });
+  }
+
+  return (
+    <FormScreen
+      failure={submission.failure}
+      actions={
+        <Button
+          label="Save"
+          className="grow"
+          onPress={() => submission.run(form.handleSubmit(save))}
+        />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="Such as Classroom goals"
+        limit={LIMITS.chartTitle}
+        autoFocus={!opened}
+      />
+      <FormField
+        control={form.control}
+        name="target"
+        label="Weekly target (% of marks met)"
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      <GoalsEditor form={form} />
+      {opened && (
+        <Button
+          label={opened.archived ? "Restore chart" : "Archive chart"}
+          icon={opened.archived ? ArchiveRestore : Archive}
+          look="outline"
+          className="mt-3"
+          onPress={() => submission.run(form.handleSubmit(archiveOrRestore))}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,124 @@
+import { chartWriteSchema, goalWriteSchema } from "@jotwren/domain/chart/chart";
+import type { Day } from "@jotwren/domain/days";
+import { DEFAULTS } from "@jotwren/domain/limits";
+import { cleanText } from "@jotwren/domain/text";
+import type {
+  ChartContent,
+  GoalContent,
+  ShownChart,
+} from "@jotwren/sync/logbookTypes";
+import { z } from "zod";
+
+const goalDraftSchema = z
+  .object({
+    id: z.string(),
+    label: z.string().overwrite(cleanText),
+    archived: z.boolean(),
+    isNew: z.boolean(),
+  })
+  .superRefine((goal, context) => {
+    if (isLeftBlank(goal)) return;
+    const [issue] =
+      goalWriteSchema.shape.label.safeParse(goal.label).error?.issues ?? [];
+    if (issue)
+      context.addIssue({
+        code: "custom",
+        path: ["label"],
+        message: issue.message,
+      });
+  });
+
+export const chartDraftSchema = z.object({
+  id: z.string(),
+  title: chartWriteSchema.shape.title,
+  target: z
+    .string()
+    .transform((typed) => Number(typed.replace("%", "")))
+    .pipe(chartWriteSchema.shape.target.unwrap()),
+  archived: z.boolean(),
+  goals: z
+    .array(goalDraftSchema)
+    .transform((goals) => goals.filter((goal) => !isLeftBlank(goal))),
+});
+
+export type ChartDraft = z.input<typeof chartDraftSchema>;
+export type EditedChart = z.output<typeof chartDraftSchema>;
+export type GoalDraft = ChartDraft["goals"][number];
+
+// A new row that was never filled in is dropped, not refused.
+function isLeftBlank(goal: { isNew: boolean; label: string }): boolean {
+  return goal.isNew && goal.label === "";
+}
+
+export function blankGoal(id: string): GoalDraft {
+  return { id, label: "", archived: false, isNew: true };
+}
+
+/** Ids are made once, here, so that saving again after a failure makes no second chart. */
+export function blankChart(newId: () => string): ChartDraft {
+  return {
+    id: newId(),
+    title: "",
+    target: String(DEFAULTS.weeklyTarget),
+    archived: false,
+    goals: [blankGoal(newId())],
+  };
+}
+
+export function chartDraftOf({
+  id,
+  title,
+  target,
+  archived,
+  goals,
+}: ShownChart): ChartDraft {
+  return {
+    id,
+    title,
+    target: String(target),
+    archived,
+    goals: goals.map((goal) => ({
+      id: goal.id,
+      label: goal.label,
+      archived: goal.archived,
+      isNew: false,
+    })),
+  };
+}
+
+/** Only what the user changed is written, so a colleague's edit to anything else stands. */
+export function changedChart(
+  { goals: _, ...edited }: EditedChart,
+  opened: ShownChart | undefined,
+): ChartContent | null {
+  const same =
+    edited.title === opened?.title &&
+    edited.target === opened.target &&
+    edited.archived === opened.archived;
+  return same ? null : edited;
+}
+
+export function changedGoals(
+  edited: EditedChart,
+  opened: ShownChart | undefined,
+  today: Day,
+): GoalContent[] {
+  return edited.goals.flatMap(({ id, label, archived }, order) => {
+    const before = opened?.goals.find((goal) => goal.id === id);
+    if (
+      label === before?.label &&
+      archived === before.archived &&
+      order === before.order
+    )
+      return [];
+    return {
+      id,
+      chartId: edited.id,
+      label,
+      order,
+      archived,
+      addedOn: before?.addedOn ?? today,
+      archivedOn: archived ? (before?.archivedOn ?? today) : null,
+    };
+  });
+}
