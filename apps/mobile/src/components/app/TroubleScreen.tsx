@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { ScrollView } from "react-native";
+
+import { Button } from "../common/Button";
+import { Placard } from "../common/Placard";
+
+export function TroubleScreen({
+  title,
+  onRetry,
+}: {
+  title: string;
+  onRetry(): void;
+}): ReactNode {
+  return (
+    <ScrollView
+      className="flex-1 bg-canvas"
+      contentContainerClassName="grow justify-center py-8"
+    >
+      <Placard
+        icon={CircleAlert}
+        title={title}
+        message="Nothing that you saved has been discarded."
+      >
+        <Button label="Try again" onPress={onRetry} />
+      </Placard>
+    </ScrollView>
+  );
+}
