@@ -21,6 +21,7 @@ await runCommand(async () => {
   };
   const logins = await prepareDatabase(devDatabaseUrl());
 
+  stopWithParent();
   void announceWhenUp(host, ports, logins);
   await runServers(host, ports);
 });
@@ -72,6 +73,14 @@ async function runServers(host: string, ports: ServerPorts): Promise<void> {
   await result.catch(() => {
     process.exitCode = 1;
   });
+}
+
+/** A signal sent to npm alone ends the shell between npm and this process, and goes no further. */
+function stopWithParent(): void {
+  const parent = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parent) process.kill(process.pid, "SIGTERM");
+  }, 500).unref();
 }
 
 async function announceWhenUp(
