@@ -61,7 +61,8 @@ function problemIn({ data, headers }: Reply): Problem {
       "The server is having trouble. Try again in a few minutes.",
     );
   }
-  return new Problem(code, message);
+  // The server puts the field's name first, which means nothing to a teacher.
+  return new Problem(code, message.replace(/^[\w.]+: /, ""));
 }
 
 /** A reply is ours only if its body passes our schema: a Wi-Fi portal also answers 200, and a web filter 403. */
