@@ -49,10 +49,7 @@ export function ChartNotices({
         />
       )}
       {!online && (
-        <Notice
-          icon={CloudOff}
-          message="Not connected. Marks with a dot are saved on this phone and will be sent later."
-        />
+        <Notice icon={CloudOff} message="Offline. Marks will be sent later." />
       )}
       {reviewing && <UnsentSheet onClosed={() => setReviewing(false)} />}
     </>

@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useState } from "react";
 import type { Day } from "@jotwren/domain/days";
 import { ScrollView, View } from "react-native";
 
+import { useSyncPolling } from "../../state/useSyncPolling";
 import { useLoggableDays } from "../../state/useToday";
 import { DaySheet, type OpenDay } from "../chartDay/DaySheet";
 import { useScrollEndPadding } from "../common/Screen";
@@ -34,6 +35,8 @@ export function ChartWeek({ open }: { open: OpenChart }): ReactNode {
   );
   const share = useCallback(() => setSharing(true), []);
   useChartHeader(open, share);
+  // A colleague may be marking the same chart.
+  useSyncPolling();
 
   const week = weekOf(open, choice.monday, loggable);
   const comments = commentsInWeek(open, choice.monday);

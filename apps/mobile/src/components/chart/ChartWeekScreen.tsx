@@ -9,13 +9,11 @@ import { Placard } from "../common/Placard";
 import { Screen } from "../common/Screen";
 import { StudentGate } from "../student/StudentGate";
 import { ChartWeek } from "./ChartWeek";
-import { useColleagueUpdates } from "./useColleagueUpdates";
 
 export function ChartWeekScreen({
   route,
 }: ScreenProps<"ChartWeek">): ReactNode {
   const { studentId, chartId } = route.params;
-  useColleagueUpdates();
 
   function drawChart(file: StudentFile): ReactNode {
     const chart = file.charts.find(({ id }) => id === chartId);

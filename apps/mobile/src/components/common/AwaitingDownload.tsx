@@ -4,6 +4,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 
 import { useLogbook, useLogbookState } from "../../state/contexts";
 import { useSubmission } from "../../state/useSubmission";
+import { useSyncPolling } from "../../state/useSyncPolling";
 import { Button } from "./Button";
 import { Loading } from "./Loading";
 import { Placard } from "./Placard";
@@ -13,6 +14,7 @@ export function AwaitingDownload({ what }: { what: string }): ReactNode {
   const logbook = useLogbook();
   const connection = useLogbookState((state) => state.connection);
   const retry = useSubmission();
+  useSyncPolling();
 
   if (connection === "online") return <Loading label={`Downloading ${what}`} />;
   return (

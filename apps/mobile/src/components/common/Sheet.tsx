@@ -1,4 +1,9 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from "react";
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useCallback,
+  useEffect,
+} from "react";
 
 import BottomSheet, {
   BottomSheetBackdrop,
@@ -7,15 +12,15 @@ import BottomSheet, {
   useBottomSheet,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { BackHandler, Keyboard, View } from "react-native";
+import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { usePalette } from "../../theme/usePalette";
 import { Button } from "./Button";
 import { useCoverScreen } from "./SheetHost";
 import { Text } from "./Text";
 
 const SLIDE = { duration: 220 };
+const TALLEST_SHARE_OF_SCREEN = 0.86;
 
 type Props = PropsWithChildren<{ title: string; onClosed(): void }>;
 
@@ -24,8 +29,9 @@ type Props = PropsWithChildren<{ title: string; onClosed(): void }>;
  * outside the navigator, and close it with `useBottomSheet().forceClose`.
  */
 export function Sheet({ title, onClosed, children }: Props): ReactNode {
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const Handle = useCallback(() => <TitleBar title={title} />, [title]);
   useCoverScreen();
   // A keyboard left over from the screen behind would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
@@ -40,14 +46,14 @@ export function Sheet({ title, onClosed, children }: Props): ReactNode {
         keyboardBlurBehavior="restore"
         animationConfigs={SLIDE}
         topInset={insets.top + 12}
+        maxDynamicContentSize={height * TALLEST_SHARE_OF_SCREEN}
         onClose={onClosed}
         backdropComponent={Backdrop}
-        backgroundStyle={{ backgroundColor: palette.surface, borderRadius: 24 }}
-        handleIndicatorStyle={{ backgroundColor: palette.disabled, width: 40 }}
+        backgroundComponent={Background}
+        handleComponent={Handle}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View className="px-4" style={{ paddingBottom: insets.bottom + 20 }}>
-            <SheetTitle title={title} />
             {children}
           </View>
         </BottomSheetScrollView>
@@ -67,7 +73,17 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
-function SheetTitle({ title }: { title: string }): ReactNode {
+// The library's own background is read out by screen readers as a slider.
+function Background(): ReactNode {
+  return (
+    <View
+      pointerEvents="none"
+      className="absolute inset-0 rounded-t-3xl bg-surface"
+    />
+  );
+}
+
+function TitleBar({ title }: { title: string }): ReactNode {
   const { forceClose } = useBottomSheet();
 
   useEffect(() => {
@@ -79,11 +95,14 @@ function SheetTitle({ title }: { title: string }): ReactNode {
   }, [forceClose]);
 
   return (
-    <View className="mb-2 flex-row items-center gap-2">
-      <Text role="heading" variant="title" className="flex-1">
-        {title}
-      </Text>
-      <Button label="Done" look="link" className="-mr-2" onPress={forceClose} />
+    <View className="pb-1 pl-4 pr-2 pt-2">
+      <View className="h-1 w-10 self-center rounded-full bg-disabled" />
+      <View className="flex-row items-center gap-2">
+        <Text role="heading" variant="title" className="flex-1">
+          {title}
+        </Text>
+        <Button label="Done" look="link" onPress={forceClose} />
+      </View>
     </View>
   );
 }

@@ -1,8 +1,8 @@
 const TILE_WIDTH = 82;
 const AVATAR_BLOCK_HEIGHT = 64;
 const NAME_HEIGHT = 36;
-// The title, the chips, the system's bars and the first chart below the belt.
-const HEIGHT_AROUND_BELT = 340;
+// The rest is for the bars above the belt and the first charts below it.
+const SHARE_OF_SCREEN = 0.54;
 
 export type BeltLayout = {
   rows: number;
@@ -19,7 +19,7 @@ export function layOutBelt(classSize: number, window: Window): BeltLayout {
   const columnsInView = Math.max(1, Math.floor(window.width / tileWidth));
   const rowsNeeded = Math.ceil(classSize / columnsInView);
   const rowsThatFit = Math.floor(
-    (window.height - HEIGHT_AROUND_BELT) / tileHeight,
+    (window.height * SHARE_OF_SCREEN) / tileHeight,
   );
   return {
     rows: Math.max(1, Math.min(rowsNeeded, rowsThatFit)),

@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { shiftDay } from "@jotwren/domain/days";
-import { findSchoolYearProblem, type SchoolYear } from "@jotwren/domain/user";
+import type { SchoolYear } from "@jotwren/domain/user";
 
 import { useLogbook, useLogbookState } from "../../state/contexts";
-import { useToastFailure } from "../../state/failures";
+import { useSubmission } from "../../state/useSubmission";
 import { useToday } from "../../state/useToday";
 import { Card, Divider } from "../common/Card";
 import { FieldError } from "../common/FieldError";
@@ -16,14 +16,11 @@ export function SchoolYearSettings(): ReactNode {
   const logbook = useLogbook();
   const user = useLogbookState((state) => state.user);
   const today = useToday();
-  const toastFailure = useToastFailure();
-  const [mistake, setMistake] = useState<string>();
+  const submission = useSubmission();
   const start = user.schoolYearStart;
 
-  function change(dates: Partial<SchoolYear>): void {
-    const problem = findSchoolYearProblem({ ...user, ...dates }, today);
-    setMistake(problem?.message);
-    if (!problem) logbook.changeSettings(dates).catch(toastFailure);
+  function change(dates: Partial<SchoolYear>): Promise<void> {
+    return submission.run(() => logbook.changeSettings(dates));
   }
 
   return (
@@ -45,7 +42,7 @@ export function SchoolYearSettings(): ReactNode {
           onChange={(day) => change({ schoolYearEnd: day })}
         />
       </Card>
-      <FieldError message={mistake} />
+      <FieldError message={submission.failure} />
       <Text variant="caption" color="muted">
         {start
           ? "Notes and marks can be dated back to the first day."

@@ -2,12 +2,12 @@ import { useCallback } from "react";
 
 import { useFocusEffect } from "@react-navigation/native";
 
-import { useLogbook } from "../../state/contexts";
+import { useLogbook } from "./contexts";
 
 const POLL_MS = 30_000;
 
-/** Brings in colleagues' changes twice a minute while the screen is in front. */
-export function useColleagueUpdates(): void {
+/** Syncs twice a minute while the screen is in front. */
+export function useSyncPolling(): void {
   const logbook = useLogbook();
   useFocusEffect(
     useCallback(() => {
