@@ -67,6 +67,7 @@ export const MarkRow = memo(function MarkRow({
         }}
       >
         {cells.map((cell, column) => {
+          const off = cell.off || readOnly;
           const syncState = syncStates[column] ?? "synced";
           return (
             <HoldablePressable
@@ -81,7 +82,7 @@ export const MarkRow = memo(function MarkRow({
                 ", ",
               )}
               holdLabel="Comment on this day"
-              disabled={cell.off || readOnly}
+              disabled={off}
               onPress={() =>
                 cell.away ? onOpenDay(cell.date) : onCycle(goal.id, cell.date)
               }
@@ -90,7 +91,7 @@ export const MarkRow = memo(function MarkRow({
               className="active:opacity-70"
             >
               <CellDrawing
-                shape={shapeOf(cell, today)}
+                shape={shapeOf({ ...cell, off }, today)}
                 syncState={syncState}
                 width={cellWidth}
               />

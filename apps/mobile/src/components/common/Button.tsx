@@ -6,7 +6,7 @@ import { ActivityIndicator, Pressable } from "react-native";
 import type { ColorName } from "../../theme/palette";
 import { usePalette } from "../../theme/usePalette";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { SLOT_TEXT_SCALE, Text } from "./Text";
 
 const LOOKS = {
   primary: { box: "min-h-12 bg-primary px-4", color: "onPrimary" },
@@ -51,7 +51,12 @@ export function Button({
     >
       {busy && <ActivityIndicator color={palette[color]} />}
       {icon && <Icon glyph={icon} color={color} size={18} />}
-      <Text variant="strong" color={color} className="shrink text-center">
+      <Text
+        variant="strong"
+        color={color}
+        className="shrink text-center"
+        maxFontSizeMultiplier={look === "link" ? SLOT_TEXT_SCALE : undefined}
+      >
         {label}
       </Text>
     </Pressable>

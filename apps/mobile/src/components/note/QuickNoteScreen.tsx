@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useLayoutEffect } from "react";
 
 import type { NoteContent } from "@jotwren/domain/note";
 
+import { HeaderTitle } from "../../navigation/HeaderTitle";
 import type { ScreenProps } from "../../navigation/routes";
 import { useScreenSubmission } from "../../navigation/useScreenSubmission";
 import { useDrafts } from "../../state/Drafts";
@@ -27,7 +28,13 @@ export function QuickNoteScreen({
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: student.displayName,
+      headerTitle: () => (
+        <HeaderTitle
+          title={student.displayName}
+          subtitle="New note"
+          buttonsWidth={230}
+        />
+      ),
       headerRight: () => (
         <Button
           label="Notes and charts"

@@ -40,7 +40,7 @@ export function SignInScreen({ expired, onOpenDemo }: Props): ReactNode {
               Jotwren
             </Text>
             <Text color="muted" className="text-center">
-              Student notes and goal charts, in seconds.
+              Notes and goal charts, in seconds
             </Text>
           </View>
           {expired && (

@@ -49,7 +49,7 @@ export function StudentGate({ studentId, children }: Props): ReactNode {
         <Placard
           icon={Lock}
           title={NO_ACCESS_MESSAGE}
-          message="If that’s a surprise, ask your school’s administrator. Any changes that were still waiting are listed on the Students screen."
+          message="If that’s a surprise, ask your school’s administrator. Changes that were waiting to send are kept."
         >
           <Button
             label="Back to students"
