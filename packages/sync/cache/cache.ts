@@ -102,6 +102,11 @@ export async function openCache(
     });
   }
 
+  async function putRecords(id: string, incoming: Incoming): Promise<void> {
+    await updateStudent(id, (held) => stored.readFor(held, incoming));
+    await updateStudent(id, (held) => stored.writeRecords(held, incoming));
+  }
+
   return {
     store,
 
@@ -131,22 +136,19 @@ export async function openCache(
     removeStudent: (studentId) =>
       inTurn(() => writeRoster(othersThan(studentId))),
 
-    putRecords: (studentId, incoming) =>
-      updateStudent(studentId, (held) => stored.writeRecords(held, incoming)),
+    putRecords,
 
-    putPage: (studentId, since, { upTo, more, deletedNotes, ...records }) =>
-      updateStudent(studentId, async (held) => {
-        const cached = await stored.writeRecords(held, {
-          records,
-          deletedNotes,
-        });
-        // An unreadable shelf has sent the cursor back to the start.
-        if (cached.cursor < since) return cached;
-        return stored.writeProgress(cached, {
-          cursor: upTo,
-          downloaded: cached.downloaded || !more,
-        });
-      }),
+    async putPage(studentId, since, { upTo, more, deletedNotes, ...records }) {
+      await putRecords(studentId, { records, deletedNotes });
+      // The cursor goes last, so that a kill can only have a page fetched twice.
+      await updateStudent(studentId, async (held) => {
+        const wasReset = held.cursor < since;
+        const downloaded = held.downloaded || !more;
+        return wasReset
+          ? held
+          : stored.writeProgress(held, { cursor: upTo, downloaded });
+      });
+    },
 
     cursorOf(studentId) {
       const cached = store.getState().students.get(studentId);

@@ -29,6 +29,8 @@ type StoredStudents = {
   /** Leaves the months before `firstMonth` unread. */
   readFrom(firstMonth: string, roster: RosterEntry[]): Promise<CachedStudent[]>;
   readHistory(cached: CachedStudent): Promise<CachedStudent>;
+  /** Reads the shelves that the records touch. Any unreadable one is given up, to be downloaded again. */
+  readFor(cached: CachedStudent, incoming: Incoming): Promise<CachedStudent>;
   writeRecords(
     cached: CachedStudent,
     incoming: Incoming,
@@ -118,14 +120,16 @@ export function storedStudents(
 
     readHistory: (cached) => readShelves(cached, () => true),
 
-    async writeRecords(before, incoming) {
+    async readFor(before, incoming) {
       const touched = shelvesTouchedBy(incoming, before.unread);
-      let cached = await readShelves(before, (name) => touched.has(name));
-      if (cached.unreadable.length > 0) {
-        await removeShelves(cached.student.id, cached.unreadable);
-        cached = { ...cached, cursor: 0, downloaded: false, unreadable: [] };
-      }
+      const cached = await readShelves(before, (name) => touched.has(name));
+      if (cached.unreadable.length === 0) return cached;
 
+      await removeShelves(cached.student.id, cached.unreadable);
+      return { ...cached, cursor: 0, downloaded: false, unreadable: [] };
+    },
+
+    async writeRecords(cached, incoming) {
       const changed = changedShelves(cached.shelves, incoming);
       if (changed.size === 0) return cached;
 

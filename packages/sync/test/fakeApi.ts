@@ -35,6 +35,10 @@ const CANNED_REPLIES = {
 export type Fault =
   "timeout" | "hang" | "lostReply" | keyof typeof CANNED_REPLIES;
 
+function lineOf({ method, path }: ApiRequest) {
+  return `${method} ${path}`;
+}
+
 function timedOut(config: InternalAxiosRequestConfig) {
   return new AxiosError("timeout exceeded", AxiosError.ECONNABORTED, config);
 }
@@ -76,7 +80,7 @@ export function createFakeApi(now = () => new Date()) {
     const answer = (): Reply =>
       JSON.parse(JSON.stringify(server.answer(request, token)));
     const applies = ({ route }: { route: string }) =>
-      `${request.method} ${request.path}`.includes(route);
+      lineOf(request).includes(route);
 
     const rule = faults.find((each) => each.times > 0 && applies(each));
     if (rule) rule.times -= 1;
@@ -111,8 +115,11 @@ export function createFakeApi(now = () => new Date()) {
     /** Every request that was sent, oldest first. */
     requests,
     /** Gives the "METHOD /path" of each request since it was last called. */
-    takeRequests: () =>
-      requests.splice(0).map(({ method, path }) => `${method} ${path}`),
+    takeRequests: (route = "") =>
+      requests
+        .splice(0)
+        .map(lineOf)
+        .filter((line) => line.includes(route)),
 
     fail(fault: Fault, route = "") {
       faults.push({ route, fault, times: Infinity });
