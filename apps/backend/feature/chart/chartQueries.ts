@@ -1,7 +1,9 @@
 import type { Queryable } from "@jotwren/database/connect";
 import { charts, goals } from "@jotwren/database/schema/charts";
 import type { Chart, Goal } from "@jotwren/domain/chart/chart";
-import { eq, type SQL } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
+
+import { noAccess } from "../../refusal";
 
 export function selectCharts(
   db: Queryable,
@@ -82,4 +84,29 @@ export async function storeGoal(
       setWhere: eq(goals.chartId, goal.chartId),
     });
   return count === 1;
+}
+
+// Charts and goals never move, so their student can be read before that student is locked.
+
+export async function studentIdOfChart(
+  db: Queryable,
+  chartId: string,
+): Promise<string> {
+  const chart = await findChart(db, chartId);
+  if (!chart) throw noAccess();
+  return chart.studentId;
+}
+
+export async function studentIdOfGoal(
+  db: Queryable,
+  { chartId, goalId }: { chartId: string; goalId: string },
+): Promise<string> {
+  const [goal] = await db
+    .select({ studentId: goals.studentId })
+    .from(goals)
+    .where(and(eq(goals.id, goalId), eq(goals.chartId, chartId)))
+    .prepare("student_of_goal")
+    .execute();
+  if (!goal) throw noAccess();
+  return goal.studentId;
 }

@@ -1,4 +1,3 @@
-import type { Queryable } from "@jotwren/database/connect";
 import type {
   Chart,
   ChartWrite,
@@ -11,17 +10,13 @@ import type { Deps } from "../../context";
 import { writeForStudent } from "../../records/studentGate";
 import { checkStamp, isLater, utcDayOf } from "../../records/timeRules";
 import { noAccess } from "../../refusal";
-import { findChart, findGoal, storeChart, storeGoal } from "./chartQueries";
-
-/** A chart never moves, so this can be read before its student is locked. */
-export async function studentIdOfChart(
-  db: Queryable,
-  chartId: string,
-): Promise<string> {
-  const chart = await findChart(db, chartId);
-  if (!chart) throw noAccess();
-  return chart.studentId;
-}
+import {
+  findChart,
+  findGoal,
+  storeChart,
+  storeGoal,
+  studentIdOfChart,
+} from "./chartQueries";
 
 export async function saveChart(
   { db, clock }: Deps,

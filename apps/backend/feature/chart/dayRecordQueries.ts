@@ -38,7 +38,9 @@ export function selectMarks(
     .innerJoin(goals, eq(goals.id, marks.goalId))
     .leftJoin(users, eq(users.id, marks.authorId))
     .where(where)
-    .orderBy(marks.date, goals.order);
+    .orderBy(marks.date, goals.order)
+    .prepare("select_marks")
+    .execute();
 }
 
 export const markSlot: Slot<Mark> = {
@@ -53,7 +55,9 @@ export const markSlot: Slot<Mark> = {
     await tx
       .insert(marks)
       .values({ ...mark, studentId })
-      .onConflictDoUpdate({ target: [marks.goalId, marks.date], set: mark });
+      .onConflictDoUpdate({ target: [marks.goalId, marks.date], set: mark })
+      .prepare("fill_mark")
+      .execute();
   },
 };
 

@@ -16,9 +16,7 @@ import {
   type DatedWrite,
   isLater,
 } from "../../records/timeRules";
-import { noAccess } from "../../refusal";
-import { findGoal } from "./chartQueries";
-import { studentIdOfChart } from "./chartService";
+import { studentIdOfChart, studentIdOfGoal } from "./chartQueries";
 import {
   dayCommentSlot,
   dayStatusSlot,
@@ -33,10 +31,7 @@ export async function saveMark(
   write: MarkWrite,
 ): Promise<Mark> {
   checkStamp(write, deps.clock);
-  const goal = await findGoal(deps.db, write.goalId);
-  if (goal?.chartId !== write.chartId) throw noAccess();
-
-  const studentId = await studentIdOfChart(deps.db, goal.chartId);
+  const studentId = await studentIdOfGoal(deps.db, write);
   return fillIfLater(deps, user, studentId, markSlot, signed(write, user));
 }
 
