@@ -50,18 +50,16 @@ async function raiseVersions(tx: Queryable, userId: string): Promise<void> {
     union select student_id from ${dayStatuses} where author_id = ${userId}
   )`;
   // In id order, so that two deletions cannot deadlock.
-  const locked = await tx
+  const locked = tx
     .select({ id: students.id })
     .from(students)
     .where(inArray(students.id, touched))
     .orderBy(students.id)
     .for("update");
-
-  const ids = locked.map((student) => student.id);
   await tx
     .update(students)
     .set({ version: sql`${students.version} + 1` })
-    .where(inArray(students.id, ids));
+    .where(inArray(students.id, locked));
 }
 
 /** Each student who has another recorder goes to the longest-standing one. */
