@@ -8,7 +8,7 @@ const SECRET_MESSAGE = `must be ${SHORTEST_SECRET} characters or more. Make one 
 const URL_MESSAGE = "must look like postgres://USER:PASSWORD@HOST:5432/NAME";
 const PORT_MESSAGE = "must be a port number, such as 3000";
 
-export const databaseConfigSchema = z.object({
+const databaseConfigSchema = z.object({
   DATABASE_URL: z
     .string(URL_MESSAGE)
     .trim()
@@ -30,8 +30,11 @@ export const serverConfigSchema = databaseConfigSchema.extend({
 });
 
 /** Names every setting at fault, and never prints a value. */
-export function readConfig<Config>(schema: z.ZodType<Config>): Config {
-  const result = schema.safeParse(process.env);
+export function readConfig<Config>(
+  schema: z.ZodType<Config>,
+  env: NodeJS.ProcessEnv,
+): Config {
+  const result = schema.safeParse(env);
   if (result.success) return result.data;
 
   const faults = result.error.issues.map(
@@ -44,7 +47,8 @@ export function readConfig<Config>(schema: z.ZodType<Config>): Config {
 export async function withConfiguredDatabase<Result>(
   job: (db: Database) => Promise<Result>,
 ): Promise<Result> {
-  const db = connectDatabase(readConfig(databaseConfigSchema).DATABASE_URL);
+  const { DATABASE_URL } = readConfig(databaseConfigSchema, process.env);
+  const db = connectDatabase(DATABASE_URL);
   try {
     return await job(db);
   } finally {

@@ -13,7 +13,10 @@ const IDLE_SWEEP_MS = 100;
 const LONGEST_DRAIN_MS = 15_000;
 
 await runCommand(async () => {
-  const { DATABASE_URL, JWT_SECRET, PORT } = readConfig(serverConfigSchema);
+  const { DATABASE_URL, JWT_SECRET, PORT } = readConfig(
+    serverConfigSchema,
+    process.env,
+  );
   const db = connectDatabase(DATABASE_URL);
   const logger = pino();
   const clock = { now: (): Date => new Date() };

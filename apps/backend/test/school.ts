@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
+import type { Queryable } from "@jotwren/database/connect";
 import { users } from "@jotwren/database/schema/accounts";
 import { type SignInReply, signInReplySchema } from "@jotwren/domain/signIn";
 import { userSchema } from "@jotwren/domain/user";
-import { afterAll, beforeEach } from "vitest";
+import { afterAll, beforeEach, vi } from "vitest";
 
 import { type SharedRole, shareStudent } from "../admin/sharing";
 import { createAccessTokens } from "../feature/auth/accessTokens";
@@ -93,6 +94,30 @@ export async function openSchool() {
     return { teacher, sam, chart, goal: await teacher.addGoal(chart) };
   }
 
+  /** Holds `change` uncommitted until `request` is waiting for one of its locks. Gives the reply. */
+  async function overtake<Reply>(
+    request: () => Promise<Reply>,
+    change: (tx: Queryable) => Promise<unknown>,
+  ) {
+    const { reply } = await server.db.transaction(async (tx) => {
+      await change(tx);
+      const reply = request();
+      await vi.waitUntil(someoneWaitsForALock, {
+        interval: 5,
+        timeout: 10_000,
+      });
+      return { reply };
+    });
+    return reply;
+  }
+
+  async function someoneWaitsForALock() {
+    const waiting = await server.db.$client`
+      select pid from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`;
+    return waiting.length > 0;
+  }
+
   /** Every row of every table, as text. */
   async function everythingStored() {
     const sql = server.db.$client;
@@ -117,6 +142,7 @@ export async function openSchool() {
     newColleague,
     teacherWithStudent,
     teacherWithGoal,
+    overtake,
     everythingStored,
   };
 }

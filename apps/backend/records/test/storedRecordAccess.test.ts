@@ -129,3 +129,15 @@ test("a missing student gets the same answer as a forbidden one", async () => {
 
   expect(missing.body).toEqual(forbidden.body);
 });
+
+test("a write that waits for the student's lock sees an unshare made meanwhile", async () => {
+  const { sam } = await school.teacherWithStudent();
+  const { email, put } = await school.newColleague(sam, "recorder");
+
+  const reply = await school.overtake(
+    () => put(`/notes/${randomUUID()}`, noteWrite(sam)),
+    (tx) => unshareStudent(tx, { studentId: sam.id, email }),
+  );
+
+  expect(reply).toMatchObject(refusedAs("no_access"));
+});
