@@ -69,11 +69,12 @@ export default {
     [
       "expo-splash-screen",
       {
-        image: "./assets/splash-light.png",
-        imageWidth: 128,
+        image: "./assets/splash.png",
+        // The size of the mark on LaunchScreen, which follows it.
+        imageWidth: 120,
         backgroundColor: CANVAS.light,
         dark: {
-          image: "./assets/splash-dark.png",
+          image: "./assets/splash.png",
           backgroundColor: CANVAS.dark,
         },
       },
