@@ -36,6 +36,11 @@ function phoneProject(platform) {
     setupFiles: ["react-native-gesture-handler/jestSetup.js"],
     setupFilesAfterEnv: ["<rootDir>/test/setUp.ts"],
     clearMocks: true,
+    fakeTimers: {
+      // From the first import on, since Sentry starts a timer as it loads.
+      enableGlobally: true,
+      doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
+    },
   };
 }
 

@@ -1,4 +1,7 @@
+import { Dimensions } from "react-native";
 import { registerCSS, setupAllComponents } from "react-native-css-interop/test";
+
+import { TODAY } from "./clock";
 
 // These two libraries are native views through and through, and ship their own mocks.
 jest.mock("react-native-keyboard-controller", () =>
@@ -11,11 +14,15 @@ jest.mock(
 
 setupAllComponents();
 
+const display = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: display, screen: display });
+
+// Jest has no native views, and a sheet warns when its scroll view has no handle.
+jest
+  .spyOn(require("react-native"), "findNodeHandle", "get")
+  .mockReturnValue(() => 1);
+
 beforeEach(() => {
   registerCSS(process.env.COMPILED_STYLES, { inlineRem: 16 });
-  jest.useFakeTimers({
-    // Thursday 8 October 2026, 10:00 in the computer's own zone.
-    now: new Date(2026, 9, 8, 10),
-    doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
-  });
+  jest.useFakeTimers({ now: new Date(`${TODAY}T10:00`) });
 });
