@@ -46,6 +46,9 @@ function phoneProject(platform) {
 
 module.exports = {
   globalSetup: "<rootDir>/test/compileStyles.js",
+  // The default leaves a core idle, which on two cores is half of them.
+  maxWorkers: "100%",
+  // With an empty cache, the first test also compiles React Native.
   testTimeout: 60_000,
   projects: [
     phoneProject("ios"),
