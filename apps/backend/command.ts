@@ -8,8 +8,8 @@ const UNDEFINED_TABLE = "42P01";
 /** A mistake by whoever runs the server. Its message says what to put right. */
 export class OperatorError extends Error {}
 
-/** Runs an entry point. A failure that the operator can mend is printed as a sentence, not a stack. */
-export async function runCommand(
+/** A failure that the operator can mend is printed as a sentence, not a stack. */
+export async function runEntryPoint(
   command: () => Promise<unknown>,
 ): Promise<void> {
   try {

@@ -6,13 +6,13 @@ import { connectDatabase } from "@jotwren/database/connect";
 import { pino } from "pino";
 
 import { createApp } from "./app";
-import { OperatorError, runCommand } from "./command";
+import { OperatorError, runEntryPoint } from "./command";
 import { readConfig, serverConfigSchema } from "./config";
 
 const IDLE_SWEEP_MS = 100;
 const LONGEST_DRAIN_MS = 15_000;
 
-await runCommand(async () => {
+await runEntryPoint(async () => {
   const { DATABASE_URL, JWT_SECRET, PORT } = readConfig(
     serverConfigSchema,
     process.env,

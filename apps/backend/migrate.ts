@@ -1,9 +1,9 @@
 import { migrateDatabase } from "@jotwren/database/migrate";
 
-import { runCommand } from "./command";
+import { runEntryPoint } from "./command";
 import { withConfiguredDatabase } from "./config";
 
-await runCommand(async () => {
+await runEntryPoint(async () => {
   await withConfiguredDatabase(migrateDatabase);
   console.log("The database is up to date.");
 });

@@ -1,4 +1,4 @@
-import { runCommand } from "../command";
+import { runEntryPoint } from "../command";
 import { withConfiguredDatabase } from "../config";
 import { adminProgram } from "./adminProgram";
 
@@ -7,4 +7,4 @@ const program = adminProgram(async (job) => {
   console.log(lines.join("\n"));
 });
 
-await runCommand(() => program.parseAsync());
+await runEntryPoint(() => program.parseAsync());

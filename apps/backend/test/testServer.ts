@@ -11,8 +11,6 @@ import { createTestDatabase } from "./testDatabase";
 
 export const TEST_JWT_SECRET = "a secret that only tests use, and long enough";
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-
 /** The real app on a throwaway database, listening on a free loopback port. */
 export async function startTestServer(
   clock: Clock = { now: () => new Date() },
