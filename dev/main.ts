@@ -1,18 +1,17 @@
-import { runCommand } from "@jotwren/backend/command";
+import { runEntryPoint } from "@jotwren/backend/command";
 import { connectDatabase } from "@jotwren/database/connect";
 import { migrateDatabase } from "@jotwren/database/migrate";
 import concurrently from "concurrently";
 
+import { announceWhenReady } from "./announce";
 import { createDatabaseIfMissing } from "./createDatabase";
 import { devDatabaseUrl } from "./databaseUrl";
 import { EXPO_ENV } from "./expoEnv";
 import type { Login } from "./logins";
-import { lanHost, requireFreePort, untilListening } from "./network";
+import { lanHost, requireFreePort, type ServerPorts } from "./network";
 import { seededLogins, seedIfEmpty } from "./seed";
 
-type ServerPorts = { api: number; metro: number; preview: number };
-
-await runCommand(async () => {
+await runEntryPoint(async () => {
   const host = lanHost();
   const ports = {
     api: await requireFreePort("PORT", 3000),
@@ -22,7 +21,9 @@ await runCommand(async () => {
   const logins = await prepareDatabase(devDatabaseUrl());
 
   stopWithParent();
-  void announceWhenUp(host, ports, logins);
+  announceWhenReady(host, ports, logins).catch(() =>
+    console.error("The preview was not built."),
+  );
   await runServers(host, ports);
 });
 
@@ -81,26 +82,4 @@ function stopWithParent(): void {
   setInterval(() => {
     if (process.ppid !== parent) process.kill(process.pid, "SIGTERM");
   }, 500).unref();
-}
-
-async function announceWhenUp(
-  host: string,
-  ports: ServerPorts,
-  logins: Login[],
-): Promise<void> {
-  const loginLines = logins.map(
-    ({ email, password }) => `${email} / ${password}`,
-  );
-  await Promise.all(Object.values(ports).map(untilListening));
-  console.log(`
-Jotwren is running. Ctrl-C stops it.
-
-  Browser preview    http://localhost:${ports.preview}  (the first load takes a minute)
-  Metro for a phone  http://${host}:${ports.metro}
-  API                http://${host}:${ports.api}
-
-Test logins:
-
-  ${loginLines.join("\n  ") || "None: this database has accounts of its own."}
-`);
 }

@@ -8,6 +8,8 @@ import { z } from "zod";
 
 import { setting } from "./setting";
 
+export type ServerPorts = { api: number; metro: number; preview: number };
+
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 
 /** This computer as a phone on the same network reaches it. */
