@@ -13,7 +13,7 @@ export function useDiscardGuard(hasChanges: boolean): { release(): void } {
   function askToDiscard(): Promise<boolean> {
     return confirm({
       title: "Discard your changes?",
-      message: "They haven’t been saved.",
+      message: "They haven't been saved.",
       confirmLabel: "Discard",
       cancelLabel: "Keep editing",
       destructive: true,

@@ -36,9 +36,7 @@ export function useLogbookState<Slice>(
 }
 
 /** Undefined once the student is deleted or access is withdrawn. */
-export function useStudentFile(
-  studentId: string | undefined,
-): StudentFile | undefined {
+export function useStudentFile(studentId: string): StudentFile | undefined {
   return useLogbookState((state) =>
     state.files.find((file) => file.student.id === studentId),
   );

@@ -34,7 +34,7 @@ export function AccountSwitch(): ReactNode {
       {account.status === "starting" && <LaunchScreen />}
       {account.status === "unreadable" && (
         <TroubleScreen
-          title="Jotwren couldn’t open your notes"
+          title="Jotwren couldn't open your notes"
           onRetry={client.start}
         />
       )}

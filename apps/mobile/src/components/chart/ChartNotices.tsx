@@ -33,7 +33,7 @@ export function ChartNotices({
         <Notice
           icon={CircleAlert}
           tone="danger"
-          message={`${countOf(failed, "change")} for this student couldn’t be sent.`}
+          message={`${countOf(failed, "change")} for this student couldn't be sent.`}
         >
           <Button
             label="See why"

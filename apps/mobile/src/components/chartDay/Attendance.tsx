@@ -38,7 +38,7 @@ export function Attendance({ studentId, date, away }: Props): ReactNode {
       />
       {away && (
         <Text variant="caption" color="muted">
-          All this student’s charts leave this day out of their totals. Its
+          All this student's charts leave this day out of their totals. Its
           marks are kept.
         </Text>
       )}

@@ -39,7 +39,7 @@ export function useCommentDraft(
     if (textLength(text) > LIMITS.dayComment) {
       showToast({
         icon: CircleAlert,
-        message: "That comment is too long to save. It’s kept as a draft.",
+        message: "That comment is too long to save. It's kept as a draft.",
       });
       return;
     }

@@ -15,12 +15,11 @@ import { Button } from "../common/Button";
 import { FormField } from "../common/FormField";
 import { FormScreen } from "../common/FormScreen";
 import {
-  blankChart,
   changedChart,
   changedGoals,
-  chartDraftOf,
   chartDraftSchema,
   type EditedChart,
+  startChartDraft,
 } from "./chartDraft";
 import { GoalsEditor } from "./GoalsEditor";
 
@@ -32,9 +31,7 @@ export function ChartEditScreen({
   const logbook = useLogbook();
   const { newId, now } = usePorts();
   const submission = useScreenSubmission();
-  const [defaultValues] = useState(() =>
-    opened ? chartDraftOf(opened) : blankChart(newId),
-  );
+  const [defaultValues] = useState(() => startChartDraft(opened, newId));
   const form = useForm({
     resolver: zodResolver(chartDraftSchema),
     defaultValues,

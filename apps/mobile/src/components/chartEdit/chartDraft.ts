@@ -55,34 +55,24 @@ export function blankGoal(id: string): GoalDraft {
 }
 
 /** Ids are made once, here, so that saving again after a failure makes no second chart. */
-export function blankChart(newId: () => string): ChartDraft {
-  return {
-    id: newId(),
-    title: "",
-    target: String(DEFAULTS.weeklyTarget),
-    archived: false,
-    goals: [blankGoal(newId())],
-  };
-}
-
-export function chartDraftOf({
-  id,
-  title,
-  target,
-  archived,
-  goals,
-}: ShownChart): ChartDraft {
-  return {
+export function startChartDraft(
+  opened: ShownChart | undefined,
+  newId: () => string,
+): ChartDraft {
+  const goals = (opened?.goals ?? []).map(({ id, label, archived }) => ({
     id,
-    title,
-    target: String(target),
+    label,
     archived,
-    goals: goals.map((goal) => ({
-      id: goal.id,
-      label: goal.label,
-      archived: goal.archived,
-      isNew: false,
-    })),
+    isNew: false,
+  }));
+  return {
+    id: opened?.id ?? newId(),
+    title: opened?.title ?? "",
+    target: String(opened?.target ?? DEFAULTS.weeklyTarget),
+    archived: opened?.archived ?? false,
+    goals: goals.every((goal) => goal.archived)
+      ? [...goals, blankGoal(newId())]
+      : goals,
   };
 }
 

@@ -21,7 +21,7 @@ export function AwaitingDownload({ what }: { what: string }): ReactNode {
     <Placard
       icon={CloudOff}
       title="Not downloaded yet"
-      message={`Jotwren will download ${what} as soon as it can reach your school’s server.`}
+      message={`Jotwren will download ${what} as soon as it can reach your school's server.`}
     >
       <Button
         label="Try again"

@@ -36,7 +36,7 @@ export function NoteEditScreen({
   async function askThenDelete(): Promise<void> {
     const confirmed = await confirm({
       title: "Delete this note?",
-      message: "It goes for your colleagues too. This can’t be undone.",
+      message: "It goes for your colleagues too. This can't be undone.",
       confirmLabel: "Delete",
       destructive: true,
     });

@@ -5,6 +5,7 @@ import type { NoteContent } from "@jotwren/domain/note";
 import { HeaderTitle } from "../../navigation/HeaderTitle";
 import type { ScreenProps } from "../../navigation/routes";
 import { useScreenSubmission } from "../../navigation/useScreenSubmission";
+import { useStudentFile } from "../../state/contexts";
 import { useDrafts } from "../../state/Drafts";
 import { Button } from "../common/Button";
 import { NoteComposer } from "./NoteComposer";
@@ -16,7 +17,10 @@ export function QuickNoteScreen({
   navigation,
   route,
 }: ScreenProps<"QuickNote">): ReactNode {
-  const { student, day } = route.params;
+  const { day } = route.params;
+  // The form stays open with its text even if access is withdrawn meanwhile.
+  const student =
+    useStudentFile(route.params.student.id)?.student ?? route.params.student;
   const drafts = useDrafts().notes;
   const logNote = useLogNote();
   const submission = useScreenSubmission();

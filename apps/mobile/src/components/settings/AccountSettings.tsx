@@ -33,7 +33,7 @@ export function AccountSettings(): ReactNode {
     return confirm({
       title: `${countOf(unsent, "change")} not sent yet`,
       message:
-        "Signing out clears your notes from this phone, including what hasn’t reached the server.",
+        "Signing out clears your notes from this phone, including what hasn't reached the server.",
       confirmLabel: `Discard ${unsent} and sign out`,
       cancelLabel: "Stay signed in",
       destructive: true,

@@ -24,7 +24,7 @@ export function DeletionSettings(): ReactNode {
     const confirmed = await confirm({
       title: "Request deletion of your account?",
       message:
-        "Your school’s administrator carries it out. After that it can’t be undone.",
+        "Your school's administrator carries it out. After that it can't be undone.",
       confirmLabel: "Send request",
       destructive: true,
     });
@@ -43,7 +43,7 @@ export function DeletionSettings(): ReactNode {
         <Notice
           icon={Clock}
           tone="accent"
-          message={`You requested deletion on ${dateWithYear(dayOf(new Date(requestedAt)))}. Your school’s administrator will carry it out.`}
+          message={`You requested deletion on ${dateWithYear(dayOf(new Date(requestedAt)))}. Your school's administrator will carry it out.`}
         />
       ) : (
         <Button

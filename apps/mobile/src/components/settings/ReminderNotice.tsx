@@ -40,7 +40,7 @@ export function ReminderNotice({
       <Notice
         icon={BellOff}
         tone="accent"
-        message="Notifications are off for Jotwren. To get the reminder, allow them in your phone’s settings."
+        message="Notifications are off for Jotwren. To get the reminder, allow them in your phone's settings."
       >
         <Button
           label="Open phone settings"

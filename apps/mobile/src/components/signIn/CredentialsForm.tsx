@@ -70,7 +70,7 @@ export function CredentialsForm({
         className="mt-1"
       />
       <Text variant="caption" color="muted" className="text-center">
-        Forgot your password?{"\n"}Ask your school’s administrator.
+        Forgot your password?{"\n"}Ask your school's administrator.
       </Text>
     </View>
   );

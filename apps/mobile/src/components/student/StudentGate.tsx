@@ -36,8 +36,8 @@ export function StudentGate({ studentId, children }: Props): ReactNode {
       {file?.history === "unreadable" && (
         <Placard
           icon={CircleAlert}
-          title="Couldn’t open these records"
-          message="The phone’s storage didn’t answer. Nothing has been discarded."
+          title="Couldn't open these records"
+          message="The phone's storage didn't answer. Nothing has been discarded."
         >
           <Button
             label="Try again"
@@ -49,7 +49,7 @@ export function StudentGate({ studentId, children }: Props): ReactNode {
         <Placard
           icon={Lock}
           title={NO_ACCESS_MESSAGE}
-          message="If that’s a surprise, ask your school’s administrator. Changes that were waiting to send are kept."
+          message="If that's a surprise, ask your school's administrator. Changes that were waiting to send are kept."
         >
           <Button
             label="Back to students"

@@ -85,7 +85,7 @@ export function useStudentForm(
       unsent > 0 ? `, including ${countOf(unsent, "change")} not sent yet` : "";
     const confirmed = await confirm({
       title: `Delete ${student.displayName}?`,
-      message: `Their notes and charts go too${unsentToo}. Colleagues lose this student as well. This can’t be undone.`,
+      message: `Their notes and charts go too${unsentToo}. Colleagues lose this student as well. This can't be undone.`,
       confirmLabel: "Delete",
       destructive: true,
     });

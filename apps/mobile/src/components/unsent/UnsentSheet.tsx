@@ -16,9 +16,9 @@ const MOST_LISTED = 30;
 const WHY_WAITING: Record<LogbookState["connection"], string> = {
   online: "These are safe on this phone until they are sent.",
   offline:
-    "You’re offline. These are safe on this phone, and go when you’re back online.",
+    "You're offline. These are safe on this phone, and go when you're back online.",
   unreachable:
-    "The server isn’t answering. These are safe on this phone, and Jotwren keeps trying.",
+    "The server isn't answering. These are safe on this phone, and Jotwren keeps trying.",
 };
 
 export function UnsentSheet({ onClosed }: { onClosed(): void }): ReactNode {
