@@ -13,24 +13,24 @@ import { storedSignIn } from "./storedSignIn";
 
 export function createClient(ports: SyncPorts): Client {
   const account = createStore<Account>(() => ({ status: "starting" }));
-  const signIn = storedSignIn(ports);
+  const stored = storedSignIn(ports);
   const inTurn = pLimit(1);
 
   let running = new AbortController();
-  let sessionStorage: JsonStorage | null = null;
+  let storageInUse: JsonStorage | null = null;
   let session: Session | null = null;
 
   async function openAccount(signal: AbortSignal): Promise<Account> {
-    const stored = await signIn.read();
-    if (stored.status === "signedOut") return stored;
+    const signIn = await stored.read();
+    if (signIn.status === "signedOut") return signIn;
 
-    sessionStorage = openJsonStorage(ports.storage, signal);
+    storageInUse = openJsonStorage(ports.storage, signal);
     session = await openSession({
-      ...stored,
+      ...signIn,
       ports,
-      storage: sessionStorage,
+      storage: storageInUse,
       signal,
-      onExpired: () => reopenAfter(signIn.expire).catch(asProblem),
+      onExpired: () => reopenAfter(stored.expire).catch(asProblem),
     });
     return { status: "signedIn", logbook: session.logbook };
   }
@@ -45,7 +45,7 @@ export function createClient(ports: SyncPorts): Client {
       let next: Account = { status: "unreadable" };
       session = null;
       try {
-        await sessionStorage?.settled();
+        await storageInUse?.settled();
         await change?.();
         next = await openAccount(signal);
       } finally {
@@ -59,9 +59,8 @@ export function createClient(ports: SyncPorts): Client {
   }
 
   function requireSession(): Session {
-    if (!session)
-      throw new Problem("unauthorized", "Sign in again to do that.");
-    return session;
+    if (session) return session;
+    throw new Problem("unauthorized", "Sign in again to do that.");
   }
 
   return {
@@ -79,13 +78,13 @@ export function createClient(ports: SyncPorts): Client {
         parseInput(credentialsSchema, credentials),
       );
       const reply = readReply(response, signInReplySchema);
-      await reopenAfter(() => signIn.begin(reply));
+      await reopenAfter(() => stored.begin(reply));
     },
 
     async signOut() {
       const { user } = requireSession().logbook.store.getState();
       const refreshToken = requireSession().refreshToken();
-      await reopenAfter(() => signIn.erase(user.id));
+      await reopenAfter(() => stored.erase(user.id));
       // Not awaited: signing out works offline, and the token then lapses unused.
       post("/auth/logout", { refreshToken }).catch(asProblem);
     },

@@ -3,13 +3,13 @@ import { z } from "zod";
 import { asProblem } from "./problem";
 import { cachePrefix, type JsonStorage } from "./storage";
 
-// A Date header counts whole seconds and takes a moment to arrive.
+// A Date header counts whole seconds, and two of them are compared.
 const HEADER_PRECISION_MS = 2000;
 
 /** The phone's clock, corrected by the server's last reply. */
 export type Clock = {
   now(): Date;
-  correct(serverTime: Date): void;
+  correct(serverTime: Date, roundTripMs: number): void;
 };
 
 export async function openClock(
@@ -22,9 +22,11 @@ export async function openClock(
 
   return {
     now: () => new Date(phoneNow().getTime() + offsetMs),
-    correct(serverTime) {
+    correct(serverTime, roundTripMs) {
       const measuredMs = serverTime.getTime() - phoneNow().getTime();
-      if (Math.abs(measuredMs - offsetMs) > HEADER_PRECISION_MS) {
+      // A reply can be hours old by the time a suspended app gets to read it.
+      const doubtMs = HEADER_PRECISION_MS + roundTripMs;
+      if (Math.abs(measuredMs - offsetMs) > doubtMs) {
         offsetMs = measuredMs;
         storage.write(key, offsetMs).catch(asProblem);
       }

@@ -20,7 +20,7 @@ export type Api = {
 };
 
 type ApiOptions = {
-  ports: Pick<SyncPorts, "server" | "tokens">;
+  ports: Pick<SyncPorts, "server" | "tokens" | "now">;
   tokens: Tokens;
   clock: Clock;
   signal: AbortSignal;
@@ -28,6 +28,10 @@ type ApiOptions = {
   onContact(reached: boolean): void;
   onExpired(): void;
 };
+
+function isUnauthorized(error: unknown): boolean {
+  return asProblem(error).code === "unauthorized";
+}
 
 export function createApi(options: ApiOptions): Api {
   const { ports, clock, signal, onContact, onExpired } = options;
@@ -44,6 +48,7 @@ export function createApi(options: ApiOptions): Api {
     config: AxiosRequestConfig,
     schema: ZodType<Body>,
   ): Promise<Body> {
+    const sentAt = ports.now().getTime();
     let reply: AxiosResponse<unknown> | undefined;
     let reached = true;
     try {
@@ -53,7 +58,11 @@ export function createApi(options: ApiOptions): Api {
       reached = !isOutage(asProblem(error));
       throw error;
     } finally {
-      if (reached) clock.correct(new Date(String(reply?.headers.date)));
+      // A refusal tells the time as well as a 200 does. A portal's page does not.
+      if (reached) {
+        const serverTime = new Date(String(reply?.headers.date));
+        clock.correct(serverTime, ports.now().getTime() - sentAt);
+      }
       onContact(reached);
     }
   }
@@ -85,15 +94,15 @@ export function createApi(options: ApiOptions): Api {
       try {
         return await send(config, schema);
       } catch (error) {
-        if (asProblem(error).code !== "unauthorized") throw error;
+        if (!isUnauthorized(error)) throw error;
       }
       try {
+        // Another request may have refreshed already, or be doing so now.
         if (tokens === tokensUsed) refreshing ??= refresh();
         await refreshing;
         return await send(config, schema);
       } catch (error) {
-        if (asProblem(error).code === "unauthorized" && !signal.aborted)
-          onExpired();
+        if (isUnauthorized(error) && !signal.aborted) onExpired();
         throw error;
       }
     },

@@ -33,7 +33,7 @@ export type Queue = {
 
 export function createQueue(stored: StoredQueue, newId: () => string): Queue {
   const { items } = stored;
-  // A turn is only ever a storage call or two, so a save is never kept waiting.
+  // No turn waits for the network or the cache, so neither can hold up a save.
   const inTurn = pLimit(1);
 
   function find(itemId: string): QueueItem | undefined {
@@ -80,8 +80,9 @@ export function createQueue(stored: StoredQueue, newId: () => string): Queue {
       failure: null,
     };
     await stored.put(item);
-    if (change.kind === "deletedStudents")
+    if (change.kind === "deletedStudents") {
       await stored.remove(childrenOf(item));
+    }
   }
 
   async function discard(
@@ -170,8 +171,8 @@ export function createQueue(stored: StoredQueue, newId: () => string): Queue {
     revise,
     async revive() {
       for (const item of [...items.values()]) {
-        if (item.failure?.refused === false)
-          await revise(item, { failure: null });
+        const ranOutOfAttempts = item.failure?.refused === false;
+        if (ranOutOfAttempts) await revise(item, { failure: null });
       }
     },
   };
