@@ -8,7 +8,7 @@ import { stories } from "./support/steps";
 import { createWorld, type World } from "./support/world";
 
 // For a long run: FAULT_RUNS=2000 FAULT_SEED=7 npx vitest run e2e/faults/threePhones
-const numRuns = Number(process.env.FAULT_RUNS ?? 25);
+const numRuns = Number(process.env.FAULT_RUNS ?? 30);
 const seed = Number(process.env.FAULT_SEED ?? 1);
 const SLOWEST_RUN_MS = 20_000;
 

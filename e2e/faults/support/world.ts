@@ -60,10 +60,7 @@ export async function createWorld(
     );
   }
 
-  async function happen(
-    phone: KillablePhone,
-    { happening, clockErrorMs }: Step,
-  ) {
+  async function happen(phone: KillablePhone, { happening }: Step) {
     switch (happening) {
       case "sync":
         return void phone.sync();
@@ -82,8 +79,6 @@ export async function createWorld(
         return phone.goOnline();
       case "restart":
         return phone.restart();
-      case "setClock":
-        return phone.setClockError(clockErrorMs);
       case "releaseReplies":
         return network.releaseReplies();
       case "landLateRequests":
@@ -103,6 +98,7 @@ export async function createWorld(
     stepsPlayed += 1;
     school.setClock(now().toISOString());
 
+    phone.setClockError(step.clockErrorMs);
     network.setFault(step.networkFault);
     await act(phone, step);
     phone.killAfter(step.writesBeforeKill);
