@@ -6,12 +6,12 @@ import {
   button,
   cutOffApi,
   field,
-  longPress,
   openApp,
   restoreApi,
   signIn,
   untilSynced,
 } from "./support/phone";
+import { longPress } from "./support/touch";
 
 test("a Concern sent while the API is cut off arrives once, even after a restart", async () => {
   const { page, db } = await openApp();

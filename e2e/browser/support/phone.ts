@@ -1,11 +1,10 @@
-import type { Locator, Page } from "playwright-core";
+import type { Page } from "playwright-core";
 import { expect, onTestFinished } from "vitest";
 
 import { launchChromium } from "./chromium";
 import { startSite, TEACHER } from "./site";
 
 const API_CALLS = "**/api/**";
-const LONG_PRESS_MS = 1000;
 
 /** Opens the app in a phone-sized touch browser, with a server of its own. An uncaught error fails the test. */
 export async function openApp() {
@@ -33,22 +32,6 @@ export function button(page: Page, name: string | RegExp) {
 
 export function field(page: Page, name: string) {
   return page.getByRole("textbox", { name, exact: true });
-}
-
-/** Playwright can only tap, so this asks Chromium for the gesture. */
-export async function longPress(target: Locator) {
-  await target.tap({ trial: true });
-  const box = await target.boundingBox();
-  if (!box) throw new Error(`${target} is not on the screen.`);
-
-  const page = target.page();
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send("Input.synthesizeTapGesture", {
-    x: box.x + box.width / 2,
-    y: box.y + box.height / 2,
-    duration: LONG_PRESS_MS,
-    gestureSourceType: "touch",
-  });
 }
 
 /** The app itself still loads, as it would from a phone's storage. */
