@@ -4,12 +4,16 @@ import type { ReactElement } from "react";
 
 import { App } from "@jotwren/mobile/src/App";
 import { registerRootComponent } from "expo";
-import { TextInput } from "react-native";
+import { AccessibilityInfo, TextInput } from "react-native";
 
 import { browserPorts } from "./browserPorts";
 
-// A sheet's text field calls this on losing focus, and React Native for Web lacks it.
+// React Native for Web lacks these two.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+Object.assign(AccessibilityInfo, {
+  announceForAccessibilityWithOptions: (message: string) =>
+    console.debug("Announced:", message),
+});
 
 function Preview(): ReactElement {
   return <App ports={browserPorts} />;

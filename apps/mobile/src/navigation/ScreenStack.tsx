@@ -39,7 +39,11 @@ export function ScreenStack(): ReactNode {
           component={HomeScreen}
           options={{ title: "Students", headerShown: false }}
         />
-        <Stack.Screen name="QuickNote" component={QuickNoteScreen} />
+        <Stack.Screen
+          name="QuickNote"
+          component={QuickNoteScreen}
+          options={{ title: "New note" }}
+        />
         <Stack.Screen
           name="NoteEdit"
           component={NoteEditScreen}

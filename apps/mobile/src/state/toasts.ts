@@ -1,9 +1,9 @@
 import { createContext } from "react";
 
 import type { LucideIcon } from "lucide-react-native";
-import { AccessibilityInfo } from "react-native";
 import { createStore, type StoreApi, useStore } from "zustand";
 
+import { announce } from "../words/announce";
 import { useRequiredContext } from "./useRequiredContext";
 
 const TOAST_MS = 5000;
@@ -30,7 +30,7 @@ export function createToasts(): StoreApi<Toasts> {
       const id = ++lastId;
       set({ showing: [...get().showing, { ...content, id }] });
       setTimeout(() => get().dismiss(id), TOAST_MS);
-      AccessibilityInfo.announceForAccessibility(content.message);
+      announce(content.message);
     },
     dismiss(id) {
       set({ showing: get().showing.filter((toast) => toast.id !== id) });

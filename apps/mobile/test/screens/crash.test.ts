@@ -14,9 +14,11 @@ async function crashWithWorkInHand() {
   await happen(phone.goOffline);
   await hold("Sam R.");
   await tap(/^Sam R\., 1 note/);
-  AccessibilityInfo.announceForAccessibility.mockImplementationOnce(() => {
-    throw bug;
-  });
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockImplementationOnce(
+    () => {
+      throw bug;
+    },
+  );
   // React prints each error that a boundary catches.
   jest.spyOn(console, "error").mockImplementationOnce(() => {});
   await happen(() =>

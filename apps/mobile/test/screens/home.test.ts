@@ -87,9 +87,9 @@ describe("a one-touch Win", () => {
 
     await hold("Sam R.");
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      "Win for Sam R.",
-    );
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenCalledWith("Win for Sam R.", expect.anything());
   });
 
   test("says so when the phone cannot store it", async () => {

@@ -41,7 +41,7 @@ const LOOKS: Record<CellShape, Look> = {
     border: "sunken",
     sign: { path: "m-6 0 h12", color: "muted" },
   },
-  off: { fill: "surface", border: "line", dashes: "4 4" },
+  off: { fill: "surface", border: "disabled", dashes: "4 4" },
 };
 
 export function shapeOf(cell: WeekCell, today: Day): CellShape {
@@ -67,6 +67,8 @@ export const CellDrawing = memo(function CellDrawing({
     <Animated.View pointerEvents="none" style={pop}>
       <Svg width={width} height={HEIGHT}>
         <Rect
+          // iOS keeps drawing dashes that have been taken away.
+          key={dashes}
           x={1}
           y={1}
           width={width - 2}
@@ -74,7 +76,7 @@ export const CellDrawing = memo(function CellDrawing({
           rx={12}
           fill={palette[fill]}
           stroke={palette[border]}
-          strokeWidth={1.5}
+          strokeWidth={dashes ? 0.75 : 1.5}
           strokeDasharray={dashes}
         />
         {sign && (

@@ -5,8 +5,9 @@ import type { Week } from "@jotwren/domain/chart/week";
 import { type Day, shiftDay } from "@jotwren/domain/days";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 
+import { announce } from "../../words/announce";
 import { weekAge, weekSpan } from "../../words/dates";
 import { joinParts } from "../../words/phrases";
 import { Button } from "../common/Button";
@@ -28,7 +29,7 @@ export function WeekBar({
   // A screen reader's focus stays on the arrow, so the new week has to be said aloud.
   function goTo(monday: Day): void {
     choice.show(monday);
-    AccessibilityInfo.announceForAccessibility(weekSpan(monday));
+    announce(weekSpan(monday));
   }
 
   return (

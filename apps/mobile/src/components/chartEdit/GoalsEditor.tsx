@@ -20,7 +20,7 @@ export function GoalsEditor({ form }: { form: ChartForm }): ReactNode {
   const goals = useGoalDrafts(form);
   return (
     <>
-      {goals.active.map(({ key, index, isNew }, place) => {
+      {goals.active.map(({ key, index, isNew, justAdded }, place) => {
         const name = `goal ${place + 1}`;
         return (
           <View key={key} className="-mt-2">
@@ -61,6 +61,7 @@ export function GoalsEditor({ form }: { form: ChartForm }): ReactNode {
               hideLabel
               placeholder="Such as Starts work within two minutes"
               limit={LIMITS.goalLabel}
+              autoFocus={justAdded}
               multiline
               submitBehavior="blurAndSubmit"
               enterKeyHint="done"

@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { type UseFormReturn, useFieldArray } from "react-hook-form";
 
 import { usePorts } from "../../state/contexts";
@@ -11,7 +13,7 @@ import {
 export type ChartForm = UseFormReturn<ChartDraft, unknown, EditedChart>;
 
 /** `index` is its position in the form, where archived goals keep theirs. */
-type GoalEntry = GoalDraft & { key: string; index: number };
+type GoalEntry = GoalDraft & { key: string; index: number; justAdded: boolean };
 
 type GoalDrafts = {
   active: GoalEntry[];
@@ -30,16 +32,23 @@ export function useGoalDrafts(form: ChartForm): GoalDrafts {
     name: "goals",
     keyName: "key",
   });
-  const entries = list.fields.map((goal, index) => ({ ...goal, index }));
+  const [addedId, setAddedId] = useState<string>();
+  const entries = list.fields.map((goal, index) => ({
+    ...goal,
+    index,
+    justAdded: goal.id === addedId,
+  }));
   const active = entries.filter((goal) => !goal.archived);
 
   return {
     active,
     archived: entries.filter((goal) => goal.archived),
-    add: () =>
-      list.append(blankGoal(newId()), {
-        focusName: `goals.${entries.length}.label`,
-      }),
+    add() {
+      const goal = blankGoal(newId());
+      setAddedId(goal.id);
+      // The form would focus the field before Android has attached it, and no keyboard would open.
+      list.append(goal, { shouldFocus: false });
+    },
     remove: list.remove,
     async setArchived(index, archived) {
       // An archived goal has no field, so a bad label must be mended first or it would block Save unseen.

@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect } from "react";
 
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 
+import { announce } from "../../words/announce";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -13,7 +14,7 @@ export function FieldError({
   message?: string | null;
 }): ReactNode {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announce(message);
   }, [message]);
 
   if (!message) return null;

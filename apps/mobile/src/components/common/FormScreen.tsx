@@ -1,10 +1,10 @@
 import { type PropsWithChildren, type ReactNode, useState } from "react";
 
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FieldError } from "./FieldError";
+import { FormScroll } from "./FormScroll";
 import { Screen } from "./Screen";
 
 const ROOM_FOR_COUNTER = 36;
@@ -33,13 +33,12 @@ export function FormScreen({ actions, failure, children }: Props): ReactNode {
 
   return (
     <Screen footer={footer}>
-      <KeyboardAwareScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScroll
         bottomOffset={footerHeight - insets.bottom + ROOM_FOR_COUNTER}
         contentContainerStyle={{ paddingBottom: footerHeight }}
       >
         <View className="gap-3 px-4 pb-4 pt-2">{children}</View>
-      </KeyboardAwareScrollView>
+      </FormScroll>
     </Screen>
   );
 }

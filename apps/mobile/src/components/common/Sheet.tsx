@@ -15,12 +15,21 @@ import { Portal } from "@gorhom/portal";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { announce } from "../../words/announce";
 import { Button } from "./Button";
 import { useCoverScreen } from "./SheetHost";
 import { Text } from "./Text";
 
 const SLIDE = { duration: 220 };
 const TALLEST_SHARE_OF_SCREEN = 0.86;
+
+// By default, screen readers take the whole sheet for one slider.
+const UNSPOKEN = {
+  accessible: false,
+  accessibilityLabel: null,
+  accessibilityRole: null,
+  accessibilityHint: null,
+};
 
 type Props = PropsWithChildren<{ title: string; onClosed(): void }>;
 
@@ -35,12 +44,12 @@ export function Sheet({ title, onClosed, children }: Props): ReactNode {
   useCoverScreen();
   // A keyboard left over from the screen behind would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => announce(title), [title]);
 
   return (
     <Portal>
       <BottomSheet
-        // Otherwise VoiceOver reads the whole sheet as one element.
-        accessible={false}
+        {...UNSPOKEN}
         enablePanDownToClose
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
@@ -52,11 +61,7 @@ export function Sheet({ title, onClosed, children }: Props): ReactNode {
         backgroundComponent={Background}
         handleComponent={Handle}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View className="px-4" style={{ paddingBottom: insets.bottom + 20 }}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
+        <Body>{children}</Body>
       </BottomSheet>
     </Portal>
   );
@@ -66,7 +71,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
     <BottomSheetBackdrop
       {...props}
-      accessible={false}
+      {...UNSPOKEN}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
     />
@@ -83,6 +88,22 @@ function Background(): ReactNode {
   );
 }
 
+function Body({ children }: PropsWithChildren): ReactNode {
+  const { forceClose } = useBottomSheet();
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View
+        className="px-4"
+        style={{ paddingBottom: insets.bottom + 20 }}
+        onAccessibilityEscape={forceClose}
+      >
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
 function TitleBar({ title }: { title: string }): ReactNode {
   const { forceClose } = useBottomSheet();
 
@@ -95,7 +116,7 @@ function TitleBar({ title }: { title: string }): ReactNode {
   }, [forceClose]);
 
   return (
-    <View className="pb-1 pl-4 pr-2 pt-2">
+    <View className="pb-1 pl-4 pr-2 pt-2" onAccessibilityEscape={forceClose}>
       <View className="h-1 w-10 self-center rounded-full bg-disabled" />
       <View className="flex-row items-center gap-2">
         <Text role="heading" variant="title" className="flex-1">

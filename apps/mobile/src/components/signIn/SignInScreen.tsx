@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 
 import Lock from "lucide-react-native/icons/lock";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useSubmission } from "../../state/useSubmission";
 import { countOf } from "../../words/phrases";
 import { Button } from "../common/Button";
+import { FormScroll } from "../common/FormScroll";
 import { Notice } from "../common/Notice";
 import { Text } from "../common/Text";
 import { WrenMark } from "../common/WrenMark";
@@ -28,8 +28,7 @@ export function SignInScreen({ expired, onOpenDemo }: Props): ReactNode {
 
   return (
     <View className="flex-1 bg-canvas" style={{ paddingTop: insets.top }}>
-      <KeyboardAwareScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScroll
         bottomOffset={ROOM_UNDER_FIELD}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
       >
@@ -62,7 +61,7 @@ export function SignInScreen({ expired, onOpenDemo }: Props): ReactNode {
             onPress={() => submission.run(async () => onOpenDemo())}
           />
         </View>
-      </KeyboardAwareScrollView>
+      </FormScroll>
     </View>
   );
 }
