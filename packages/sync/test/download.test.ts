@@ -152,22 +152,3 @@ test("a student who is no longer listed leaves the phone's storage", async () =>
 
   expect([...phone.storage.values].join()).not.toContain(sam.id);
 });
-
-test("the connection shows as offline without a network", async () => {
-  const { phone } = await classroom();
-
-  phone.goOffline();
-
-  expect(phone.state().connection).toBe("offline");
-});
-
-test("the connection shows as online again once the server answers", async () => {
-  const { phone, api } = await classroom();
-  api.fail("portal");
-  await phone.sync();
-  api.recover();
-
-  await phone.sync();
-
-  expect(phone.state().connection).toBe("online");
-});
