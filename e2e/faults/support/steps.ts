@@ -75,7 +75,7 @@ const step = fc.record({
   ),
   // Mostly the first of everything, so that the phones meet on the same records.
   pick: weighted([0, 6], [1, 2], [2, 1]),
-  date: fc.constantFrom("2026-10-01", "2026-09-30"),
+  date: fc.constantFrom("2026-10-01", "2026-10-02", "2026-09-29", "2026-09-30"),
   clockErrorMs: weighted([0, 8], [3 * HOUR_MS, 1], [-3 * HOUR_MS, 1]),
 });
 
