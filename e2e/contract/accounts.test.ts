@@ -24,6 +24,7 @@ describe.each(await bothBackends())(
         reminderTime: "15:30",
         studentLimit: 40,
         deletionRequestedAt: null,
+        updatedAt: null,
       });
     });
 
@@ -117,6 +118,19 @@ describe.each(await bothBackends())(
         schoolYearStart: "2026-08-17",
         reminderOn: true,
       });
+    });
+
+    test("an older change of settings wins only the fields that no later one set", async () => {
+      const { http } = await newUser();
+      await http.patch("/me", { reminderTime: "16:00", updatedAt: NOW });
+
+      const { data } = await http.patch("/me", {
+        reminderOn: true,
+        reminderTime: "14:00",
+        updatedAt: "2026-10-01T09:00:00Z",
+      });
+
+      expect(data).toMatchObject({ reminderOn: true, reminderTime: "16:00" });
     });
 
     test("a school year that starts next month is refused", async () => {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { type Day, daySchema } from "./days";
-import { idSchema, instantSchema } from "./record";
+import { idSchema, instantSchema, stampField } from "./record";
 
 const settingsSchema = z.object({
   schoolYearStart: daySchema.nullable(),
@@ -11,7 +11,8 @@ const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const settingsChangeSchema = settingsSchema.partial();
+/** The body of `PATCH /me`. Without a stamp, it counts as the latest change. */
+export const settingsChangeSchema = settingsSchema.extend(stampField).partial();
 export type SettingsChange = z.infer<typeof settingsChangeSchema>;
 
 export const userSchema = settingsSchema.extend({
@@ -20,6 +21,8 @@ export const userSchema = settingsSchema.extend({
   displayName: z.string(),
   studentLimit: z.int(),
   deletionRequestedAt: instantSchema.nullable(),
+  /** The stamp of the latest change of settings. */
+  updatedAt: instantSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 

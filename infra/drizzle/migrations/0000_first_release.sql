@@ -28,6 +28,8 @@ CREATE TABLE "users" (
 	"reminder_time" text DEFAULT '15:30' NOT NULL,
 	"student_limit" integer DEFAULT 40 NOT NULL,
 	"deletion_requested_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone,
+	"setting_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint

@@ -1,9 +1,11 @@
 import { DEFAULTS } from "@jotwren/domain/limits";
+import type { SettingStamps } from "@jotwren/domain/settingsMerge";
 import {
   boolean,
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   uuid,
@@ -24,6 +26,11 @@ export const users = pgTable("users", {
     .notNull()
     .default(DEFAULTS.studentLimit),
   deletionRequestedAt: instant("deletion_requested_at"),
+  updatedAt: instant("updated_at"),
+  settingStamps: jsonb("setting_stamps")
+    .$type<SettingStamps>()
+    .notNull()
+    .default({}),
 });
 
 /** One row per signed-in phone. Deleting it ends its refresh token and its access tokens. */

@@ -114,21 +114,9 @@ export function createQueue(stored: StoredQueue, newId: () => string): Queue {
     if (item) await stored.put({ ...item, attempts: 0, failure: null });
   }
 
-  // Settings carry no stamp, so a failed change that is tried again would undo a later one.
-  async function overruleEarlierSettings(sent: QueueItem): Promise<void> {
-    if (sent.change.kind !== "settings") return;
-    for (const item of items.values()) {
-      if (item.position >= sent.position) return;
-      if (item.change.kind !== "settings") continue;
-      const record = { ...item.change.record, ...sent.change.record };
-      await stored.put({ ...item, change: { kind: "settings", record } });
-    }
-  }
-
   async function confirm(sent: QueueItem[]): Promise<void> {
     const done: QueueItem[] = [];
     for (const item of sent) {
-      await overruleEarlierSettings(item);
       const latest = items.get(item.key);
       const { record } = item.change;
       if (latest?.id === item.id) {

@@ -60,6 +60,18 @@ test("a failed change that is tried again does not undo a later one", async () =
   });
 });
 
+test("a change that timed out and lands late does not undo a later one", async () => {
+  const { phone, api, teacher } = await classroom();
+  api.failOnce("timeout");
+  await phone.logbook().changeSettings({ reminderTime: "14:00" });
+  await phone.logbook().changeSettings({ reminderTime: "16:00" });
+  await pass(HOUR);
+
+  api.landLateRequests();
+
+  expect(api.userFor(teacher).reminderTime).toBe("16:00");
+});
+
 test("a portal's JSON is not taken for the server accepting a change", async () => {
   const { phone, api } = await classroom();
   api.fail("jsonPortal");

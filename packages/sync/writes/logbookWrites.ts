@@ -13,9 +13,10 @@ export function logbookWrites(
     ...studentWrites(write, options.newId),
     ...noteWrites(write, options.newId),
     ...chartWrites(write),
-    changeSettings: (record) =>
+    changeSettings: (settings) =>
       write((context) => {
-        requireSoundSchoolYear(record, context);
+        requireSoundSchoolYear(settings, context);
+        const record = { ...settings, ...context.stamp(context.user) };
         return { student: null, change: { kind: "settings", record } };
       }),
   };

@@ -15,7 +15,7 @@ export type WriteContext = LogbookState & {
   today: Day;
   author: { authorId: string; authorName: string };
   /** The fields of a record that takes the place of the one shown, if any is. */
-  stamp(shown?: Stamped): Stamped & { version: number };
+  stamp(shown?: { updatedAt: string | null }): Stamped & { version: number };
 };
 
 export type Draft = {

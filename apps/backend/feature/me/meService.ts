@@ -1,3 +1,4 @@
+import { mergeSettings } from "@jotwren/domain/settingsMerge";
 import {
   findSchoolYearProblem,
   type SettingsChange,
@@ -5,21 +6,27 @@ import {
 } from "@jotwren/domain/user";
 
 import type { Deps } from "../../context";
-import { latestToday } from "../../records/timeRules";
+import { checkStamp, latestToday } from "../../records/timeRules";
 import { invalid } from "../../refusal";
-import { lockSignedInUser, storeUser } from "./userQueries";
+import { findSettingStamps, lockSignedInUser, storeUser } from "./userQueries";
 
 export function changeSettings(
   { db, clock }: Deps,
   userId: string,
   change: SettingsChange,
 ): Promise<User> {
+  if (change.updatedAt) checkStamp({ updatedAt: change.updatedAt }, clock);
+
   return db.transaction(async (tx) => {
-    const user = { ...(await lockSignedInUser(tx, userId)), ...change };
+    const stored = {
+      user: await lockSignedInUser(tx, userId),
+      stamps: await findSettingStamps(tx, userId),
+    };
+    const { user, stamps } = mergeSettings(stored, change, clock.now());
     const problem = findSchoolYearProblem(user, latestToday(clock));
     if (problem) throw invalid(problem.field, problem.message);
 
-    await storeUser(tx, user);
+    await storeUser(tx, { ...user, settingStamps: stamps });
     return user;
   });
 }

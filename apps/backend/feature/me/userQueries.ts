@@ -1,5 +1,6 @@
 import type { Queryable } from "@jotwren/database/connect";
 import { users } from "@jotwren/database/schema/accounts";
+import type { SettingStamps } from "@jotwren/domain/settingsMerge";
 import type { User } from "@jotwren/domain/user";
 import { eq, type SQL } from "drizzle-orm";
 
@@ -16,6 +17,7 @@ export const userColumns = {
   reminderTime: users.reminderTime,
   studentLimit: users.studentLimit,
   deletionRequestedAt: users.deletionRequestedAt,
+  updatedAt: users.updatedAt,
 };
 
 export async function findPasswordHash(
@@ -56,6 +58,20 @@ export async function lockSignedInUser(
   return user;
 }
 
-export async function storeUser(tx: Queryable, user: User): Promise<void> {
+export async function findSettingStamps(
+  tx: Queryable,
+  userId: string,
+): Promise<SettingStamps> {
+  const [user] = await tx
+    .select({ stamps: users.settingStamps })
+    .from(users)
+    .where(eq(users.id, userId));
+  return user?.stamps ?? {};
+}
+
+export async function storeUser(
+  tx: Queryable,
+  user: User & { settingStamps?: SettingStamps },
+): Promise<void> {
   await tx.update(users).set(user).where(eq(users.id, user.id));
 }

@@ -57,6 +57,7 @@ export function createAccounts(now: () => Date) {
         reminderTime: DEFAULTS.reminderTime,
         studentLimit: DEFAULTS.studentLimit,
         deletionRequestedAt: null,
+        updatedAt: null,
         ...fields,
       };
       passwords.set(user, password);

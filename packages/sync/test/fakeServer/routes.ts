@@ -8,6 +8,7 @@ import {
 import { shiftDay } from "@jotwren/domain/days";
 import { noteWriteSchema } from "@jotwren/domain/note";
 import { isStampAhead } from "@jotwren/domain/refusal";
+import { mergeSettings } from "@jotwren/domain/settingsMerge";
 import {
   credentialsSchema,
   passwordChangeSchema,
@@ -37,12 +38,17 @@ export function createFakeServer(now: () => Date) {
   const roster = createRoster();
   const records = createRecordStore(roster, now);
 
+  const settingStamps = new Map();
+
   function changeSettings(user: User, body: unknown) {
     const change = parseBody(settingsChangeSchema, body);
+    const stored = { user, stamps: settingStamps.get(user.id) ?? {} };
+    const merged = mergeSettings(stored, change, now());
     const latestToday = shiftDay(utcDay(now().toISOString()), 1);
-    const problem = findSchoolYearProblem({ ...user, ...change }, latestToday);
+    const problem = findSchoolYearProblem(merged.user, latestToday);
     if (problem) refuse("invalid", `${problem.field}: ${problem.message}`);
-    return Object.assign(user, change);
+    settingStamps.set(user.id, merged.stamps);
+    return Object.assign(user, merged.user);
   }
 
   function batch(user: User, body: unknown) {

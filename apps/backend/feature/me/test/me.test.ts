@@ -24,6 +24,7 @@ test("a new user has the default settings", async () => {
     reminderTime: "15:30",
     studentLimit: 40,
     deletionRequestedAt: null,
+    updatedAt: null,
   });
 });
 
