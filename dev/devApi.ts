@@ -3,7 +3,7 @@ import { cors } from "hono/cors";
 
 import { randomUUID } from "node:crypto";
 
-import { createApp } from "@jotwren/backend/app";
+import { assembleApi } from "@jotwren/backend/app";
 import type { Queryable } from "@jotwren/database/connect";
 import { pino } from "pino";
 
@@ -11,7 +11,7 @@ const THIS_COMPUTER = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 /** The real API, opened to the preview. A phone needs no CORS, so the product has none. */
 export function createDevApi(db: Queryable): Hono {
-  const app = createApp({
+  const app = assembleApi({
     db,
     clock: { now: () => new Date() },
     logger: pino({ level: "warn" }),

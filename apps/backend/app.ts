@@ -21,7 +21,7 @@ import { requestLog } from "./middleware/requestLog";
 
 type AppParts = Deps & { logger: Logger; config: { jwtSecret: string } };
 
-export function createApp({ db, clock, logger, config }: AppParts): Hono {
+export function assembleApi({ db, clock, logger, config }: AppParts): Hono {
   const accessTokens = createAccessTokens(config.jwtSecret, clock);
   const deps = { db, clock, accessTokens };
   const recordRoutes = new Hono<SignedIn>()

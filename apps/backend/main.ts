@@ -5,7 +5,7 @@ import { getRequestListener } from "@hono/node-server";
 import { connectDatabase } from "@jotwren/database/connect";
 import { pino } from "pino";
 
-import { createApp } from "./app";
+import { assembleApi } from "./app";
 import { OperatorError, runEntryPoint } from "./command";
 import { readConfig, serverConfigSchema } from "./config";
 
@@ -20,7 +20,7 @@ await runEntryPoint(async () => {
   const db = connectDatabase(DATABASE_URL);
   const logger = pino();
   const clock = { now: (): Date => new Date() };
-  const app = createApp({
+  const app = assembleApi({
     db,
     clock,
     logger,

@@ -4,7 +4,7 @@ import { type Day, dayOf } from "@jotwren/domain/days";
 import type { DayPickerProps } from "@jotwren/mobile/src/ports";
 import dayjs from "dayjs";
 
-import { Dialog } from "./Dialog";
+import { BrowserDialog } from "./BrowserDialog";
 
 const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 
@@ -22,7 +22,7 @@ export function DayPicker({
     day < (range.from ?? day) || day > (range.to ?? day);
 
   return (
-    <Dialog title="Choose a date" onDismiss={onDismiss}>
+    <BrowserDialog title="Choose a date" onDismiss={onDismiss}>
       <nav>
         <button
           type="button"
@@ -63,6 +63,6 @@ export function DayPicker({
           Cancel
         </button>
       </footer>
-    </Dialog>
+    </BrowserDialog>
   );
 }

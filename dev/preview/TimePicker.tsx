@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import type { TimePickerProps } from "@jotwren/mobile/src/ports";
 
-import { Dialog } from "./Dialog";
+import { BrowserDialog } from "./BrowserDialog";
 
 export function TimePicker({
   value,
@@ -12,7 +12,7 @@ export function TimePicker({
   const [time, setTime] = useState(value);
 
   return (
-    <Dialog title="Choose a time" onDismiss={onDismiss}>
+    <BrowserDialog title="Choose a time" onDismiss={onDismiss}>
       <input
         type="time"
         aria-label="Time"
@@ -31,6 +31,6 @@ export function TimePicker({
           OK
         </button>
       </footer>
-    </Dialog>
+    </BrowserDialog>
   );
 }

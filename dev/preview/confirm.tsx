@@ -1,13 +1,13 @@
 import type { Question } from "@jotwren/mobile/src/ports";
 import { createRoot } from "react-dom/client";
 
-import { Dialog } from "./Dialog";
+import { BrowserDialog } from "./BrowserDialog";
 
 export async function confirm(question: Question): Promise<boolean> {
   const root = createRoot(document.createElement("div"));
   const confirmed = await new Promise<boolean>((answer) =>
     root.render(
-      <Dialog title={question.title} onDismiss={() => answer(false)}>
+      <BrowserDialog title={question.title} onDismiss={() => answer(false)}>
         <p>{question.message}</p>
         <footer>
           <button type="button" onClick={() => answer(false)}>
@@ -21,7 +21,7 @@ export async function confirm(question: Question): Promise<boolean> {
             {question.confirmLabel}
           </button>
         </footer>
-      </Dialog>,
+      </BrowserDialog>,
     ),
   );
   root.unmount();

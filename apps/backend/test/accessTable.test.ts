@@ -1,9 +1,9 @@
 import { describe, expect, test } from "vitest";
 
 import {
+  type Endpoint,
   methodAndPath,
   type RequestParts,
-  type Route,
   validRequests,
 } from "./everyRoute";
 import { openSchool } from "./school";
@@ -20,7 +20,7 @@ const CALLERS = [
   "no token",
 ] as const;
 
-const STATUSES: [Route, number[]][] = [
+const STATUSES: [Endpoint, number[]][] = [
   ["GET /health", [200, 200, 200, 200, 200, 200]],
   ["POST /auth/login", [200, 200, 200, 200, 200, 200]],
   ["POST /auth/refresh", [200, 200, 200, 200, 200, 200]],
@@ -49,7 +49,7 @@ const STATUSES: [Route, number[]][] = [
   ["POST /batch", [200, 200, 200, 200, 200, 401]],
 ];
 
-async function statusFor(route: Route, who: (typeof CALLERS)[number]) {
+async function statusFor(route: Endpoint, who: (typeof CALLERS)[number]) {
   const { teacher, sam, chart, goal } = await school.teacherWithGoal();
   const author = await school.newColleague(sam, "recorder");
   const note = await author.addNote(sam);

@@ -4,7 +4,7 @@ import { connectDatabase } from "@jotwren/database/connect";
 import { pino } from "pino";
 import { describe, expect, test } from "vitest";
 
-import { createApp } from "../app";
+import { assembleApi } from "../app";
 import { callerOf, refusedAs } from "./caller";
 import { methodAndPath, type RequestParts, validRequests } from "./everyRoute";
 import { openSchool } from "./school";
@@ -105,7 +105,7 @@ test.each([
     const parts: RequestParts = validRequests({ ...records, note })[route];
     const db = connectDatabase(school.databaseUrl);
     await db.$client.end();
-    const app = createApp({
+    const app = assembleApi({
       db,
       clock: { now: () => new Date(NOW) },
       logger: pino({ level: "silent" }),

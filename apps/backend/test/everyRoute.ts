@@ -28,7 +28,7 @@ export type RequestParts = {
   body?: Record<string, unknown>;
 };
 
-export type Route = keyof ReturnType<typeof validRequests>;
+export type Endpoint = keyof ReturnType<typeof validRequests>;
 
 /** A well-formed request to each route. A word in brackets tells two uses of one route apart. */
 export function validRequests({ teacher, sam, note, chart, goal }: Records) {

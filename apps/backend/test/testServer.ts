@@ -5,7 +5,7 @@ import { getRequestListener } from "@hono/node-server";
 import { pino } from "pino";
 import { z } from "zod";
 
-import { createApp } from "../app";
+import { assembleApi } from "../app";
 import type { Clock } from "../context";
 import { createTestDatabase } from "./testDatabase";
 
@@ -19,7 +19,7 @@ export async function startTestServer(
   const logLines: string[] = [];
   const logger = pino({}, { write: (line) => logLines.push(line) });
   const config = { jwtSecret: TEST_JWT_SECRET };
-  const app = createApp({ db, clock, logger, config });
+  const app = assembleApi({ db, clock, logger, config });
 
   const server = createServer(getRequestListener(app.fetch));
   await once(server.listen(0, "127.0.0.1"), "listening");

@@ -24,11 +24,11 @@ export type SchoolDay = {
 
 export type WeekCell = SchoolDay & { value: MarkValue | null };
 export type WeekRow = { goal: WeekGoal; cells: WeekCell[]; tally: Tally };
-export type WeekDay = SchoolDay & { tally: Tally };
+export type TotaledDay = SchoolDay & { tally: Tally };
 
 export type Week = {
   monday: Day;
-  days: WeekDay[];
+  days: TotaledDay[];
   rows: WeekRow[];
   tally: Tally;
   unmarked: number;

@@ -28,7 +28,7 @@ export function refuseAccess(): never {
   refuse("no_access", NO_ACCESS_MESSAGE);
 }
 
-export function parseBody<Body>(schema: ZodType<Body>, body: unknown): Body {
+export function requireValid<Body>(schema: ZodType<Body>, body: unknown): Body {
   const result = schema.safeParse(body);
   if (result.success) return result.data;
   const [issue] = result.error.issues;

@@ -24,7 +24,7 @@ import type { ZodType } from "zod";
 
 import { createAccounts } from "./accounts";
 import { createRecordStore, utcDay } from "./records";
-import { parseBody, type Reply, refuse, replyFrom } from "./refusals";
+import { type Reply, refuse, replyFrom, requireValid } from "./refusals";
 import { createRoster } from "./roster";
 
 export type ApiRequest = { method: string; path: string; body: unknown };
@@ -41,7 +41,7 @@ export function createFakeServer(now: () => Date) {
   const settingStamps = new Map();
 
   function changeSettings(user: User, body: unknown) {
-    const change = parseBody(settingsChangeSchema, body);
+    const change = requireValid(settingsChangeSchema, body);
     const stored = { user, stamps: settingStamps.get(user.id) ?? {} };
     const merged = mergeSettings(stored, change, now());
     const latestToday = shiftDay(utcDay(now().toISOString()), 1);
@@ -53,7 +53,8 @@ export function createFakeServer(now: () => Date) {
 
   function batch(user: User, body: unknown) {
     const results: Reply[] = [];
-    for (const { op, path, payload } of parseBody(batchSchema, body).writes) {
+    for (const { op, path, payload } of requireValid(batchSchema, body)
+      .writes) {
       const method = op === "delete" ? "DELETE" : "PUT";
       const result = replyFrom(() =>
         route(user, { method, path, body: payload }),
@@ -72,7 +73,7 @@ export function createFakeServer(now: () => Date) {
     function write<Write extends { updatedAt: string }>(
       schema: ZodType<Write>,
     ) {
-      const parsed = parseBody(schema, body);
+      const parsed = requireValid(schema, body);
       if (isStampAhead(parsed.updatedAt, now())) {
         refuse("clock_ahead", "This phone's clock is set too far ahead.");
       }
@@ -87,7 +88,7 @@ export function createFakeServer(now: () => Date) {
       case "POST /me/password":
         return accounts.changePassword(
           user,
-          parseBody(passwordChangeSchema, body),
+          requireValid(passwordChangeSchema, body),
         );
       case "POST /me/deletion-request":
         user.deletionRequestedAt ??= now().toISOString();
@@ -125,14 +126,14 @@ export function createFakeServer(now: () => Date) {
     return replyFrom(() => {
       switch (`${request.method} ${request.path}`) {
         case "POST /auth/login":
-          return accounts.logIn(parseBody(credentialsSchema, request.body));
+          return accounts.logIn(requireValid(credentialsSchema, request.body));
         case "POST /auth/refresh":
           return accounts.refresh(
-            parseBody(refreshSchema, request.body).refreshToken,
+            requireValid(refreshSchema, request.body).refreshToken,
           );
         case "POST /auth/logout":
           return accounts.logOut(
-            parseBody(refreshSchema, request.body).refreshToken,
+            requireValid(refreshSchema, request.body).refreshToken,
           );
         default:
           return route(accounts.userOf(accessToken), request);

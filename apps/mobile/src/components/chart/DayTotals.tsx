@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import type { WeekDay } from "@jotwren/domain/chart/week";
+import type { TotaledDay } from "@jotwren/domain/chart/week";
 import { View } from "react-native";
 
 import { spokenDay } from "../../words/dates";
@@ -8,7 +8,7 @@ import { SLOT_TEXT_SCALE, Text } from "../common/Text";
 import { AWAY_LABELS, tallyLabel } from "./chartWords";
 import { GRID_PADDING } from "./gridLayout";
 
-export function DayTotals({ days }: { days: WeekDay[] }): ReactNode {
+export function DayTotals({ days }: { days: TotaledDay[] }): ReactNode {
   return (
     <View
       className="min-h-6 flex-row pt-1.5"

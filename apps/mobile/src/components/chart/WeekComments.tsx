@@ -7,15 +7,15 @@ import { Pressable } from "react-native";
 
 import { shortDay } from "../../words/dates";
 import { Byline } from "../common/Byline";
-import { Card, Divider } from "../common/Card";
-import { Section } from "../common/Section";
+import { Card, Hairline } from "../common/Card";
 import { Text } from "../common/Text";
+import { TitledGroup } from "../common/TitledGroup";
 
 type Props = { comments: Shown<DayComment>[]; onOpenDay(date: Day): void };
 
 export function WeekComments({ comments, onOpenDay }: Props): ReactNode {
   return (
-    <Section title="Comments">
+    <TitledGroup title="Comments">
       {comments.length === 0 ? (
         <Text color="muted">
           None for this week. Tap a day at the top, or hold its column, to add
@@ -25,7 +25,7 @@ export function WeekComments({ comments, onOpenDay }: Props): ReactNode {
         <Card>
           {comments.map((comment, index) => (
             <Fragment key={comment.date}>
-              {index > 0 && <Divider />}
+              {index > 0 && <Hairline />}
               <Pressable
                 role="button"
                 onPress={() => onOpenDay(comment.date)}
@@ -39,6 +39,6 @@ export function WeekComments({ comments, onOpenDay }: Props): ReactNode {
           ))}
         </Card>
       )}
-    </Section>
+    </TitledGroup>
   );
 }

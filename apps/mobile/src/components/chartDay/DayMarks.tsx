@@ -10,8 +10,8 @@ import type { ColorName } from "../../theme/palette";
 import { markLabel } from "../chart/chartWords";
 import { findMark } from "../chart/shownWeek";
 import { Byline } from "../common/Byline";
-import { Section } from "../common/Section";
 import { SLOT_TEXT_SCALE, Text } from "../common/Text";
+import { TitledGroup } from "../common/TitledGroup";
 
 const PILLS = {
   met: { box: "bg-metSoft", color: "met" },
@@ -29,7 +29,7 @@ type Props = {
 export function DayMarks({ file, goals, date }: Props): ReactNode {
   const marks = marksIn(file, { from: date, to: date });
   return (
-    <Section title="Marks">
+    <TitledGroup title="Marks">
       {goals.map((goal) => {
         const mark = findMark(marks, goal.id, date);
         const pill = PILLS[mark?.value ?? "blank"];
@@ -55,6 +55,6 @@ export function DayMarks({ file, goals, date }: Props): ReactNode {
           </View>
         );
       })}
-    </Section>
+    </TitledGroup>
   );
 }

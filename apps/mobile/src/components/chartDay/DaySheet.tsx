@@ -7,8 +7,8 @@ import { View } from "react-native";
 import { useLoggableDays } from "../../state/useToday";
 import { dayHeading } from "../../words/dates";
 import { commentsOn, type OpenChart, weekOf } from "../chart/shownWeek";
-import { Section } from "../common/Section";
 import { Sheet } from "../common/Sheet";
+import { TitledGroup } from "../common/TitledGroup";
 import { LoggedNote } from "../note/LoggedNote";
 import { Attendance } from "./Attendance";
 import { DayCommentField } from "./DayCommentField";
@@ -49,11 +49,11 @@ export function DaySheet({
         )}
         {!editable && current && <QuotedComment comment={current} />}
         {earlier.length > 0 && (
-          <Section title="Earlier">
+          <TitledGroup title="Earlier">
             {earlier.map((comment) => (
               <QuotedComment key={comment.authorId} comment={comment} />
             ))}
-          </Section>
+          </TitledGroup>
         )}
         {editable && (
           <Attendance studentId={chart.studentId} date={date} away={away} />
@@ -61,11 +61,11 @@ export function DaySheet({
         {editable && !away && <MarkRestButton open={open} date={date} />}
         {goals.length > 0 && <DayMarks file={file} goals={goals} date={date} />}
         {notes.length > 0 && (
-          <Section title="Notes from this day">
+          <TitledGroup title="Notes from this day">
             {notes.map((note) => (
               <LoggedNote key={note.id} note={note} />
             ))}
-          </Section>
+          </TitledGroup>
         )}
       </View>
     </Sheet>

@@ -12,8 +12,8 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { FormField } from "../common/FormField";
 import { IconButton } from "../common/IconButton";
-import { Section } from "../common/Section";
 import { Text } from "../common/Text";
+import { TitledGroup } from "../common/TitledGroup";
 import { type ChartForm, useGoalDrafts } from "./useGoalDrafts";
 
 export function GoalsEditor({ form }: { form: ChartForm }): ReactNode {
@@ -78,7 +78,7 @@ export function GoalsEditor({ form }: { form: ChartForm }): ReactNode {
       />
       {goals.archived.length > 0 && (
         <View className="pt-3">
-          <Section title="Archived goals">
+          <TitledGroup title="Archived goals">
             {goals.archived.map(({ key, index, label }) => (
               <Card
                 key={key}
@@ -95,7 +95,7 @@ export function GoalsEditor({ form }: { form: ChartForm }): ReactNode {
                 />
               </Card>
             ))}
-          </Section>
+          </TitledGroup>
         </View>
       )}
     </>

@@ -5,8 +5,8 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import { useLogbook, useLogbookState } from "../../state/contexts";
 import { useSubmission } from "../../state/useSubmission";
 import { useSyncPolling } from "../../state/useSyncPolling";
+import { BusyNotice } from "./BusyNotice";
 import { Button } from "./Button";
-import { Loading } from "./Loading";
 import { Placard } from "./Placard";
 
 /** Stands in for records that have never been on this phone, such as "this chart". */
@@ -16,7 +16,8 @@ export function AwaitingDownload({ what }: { what: string }): ReactNode {
   const retry = useSubmission();
   useSyncPolling();
 
-  if (connection === "online") return <Loading label={`Downloading ${what}`} />;
+  if (connection === "online")
+    return <BusyNotice label={`Downloading ${what}`} />;
   return (
     <Placard
       icon={CloudOff}

@@ -13,6 +13,6 @@ export function Card({
   );
 }
 
-export function Divider(): ReactNode {
+export function Hairline(): ReactNode {
   return <View className="ml-4 h-px bg-line" />;
 }

@@ -14,7 +14,7 @@ import { View } from "react-native";
 import { usePorts } from "../../state/contexts";
 import { useLoggableDays } from "../../state/useToday";
 import { Button } from "../common/Button";
-import { Section } from "../common/Section";
+import { TitledGroup } from "../common/TitledGroup";
 import { DayOption } from "./DayOption";
 
 export function DayChoices({
@@ -64,8 +64,10 @@ export function DayChoices({
         {option(today, "Today")}
         {option(shiftDay(today, -1), "Yesterday")}
       </View>
-      <Section title="This week">{week(thisMonday)}</Section>
-      <Section title="Last week">{week(shiftDay(thisMonday, -7))}</Section>
+      <TitledGroup title="This week">{week(thisMonday)}</TitledGroup>
+      <TitledGroup title="Last week">
+        {week(shiftDay(thisMonday, -7))}
+      </TitledGroup>
       <Button
         label="Open the calendar"
         icon={Calendar}

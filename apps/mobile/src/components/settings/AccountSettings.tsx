@@ -13,11 +13,11 @@ import { useSubmission } from "../../state/useSubmission";
 import { countOf } from "../../words/phrases";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
-import { Card, Divider } from "../common/Card";
+import { Card, Hairline } from "../common/Card";
 import { FieldError } from "../common/FieldError";
 import { LinkRow } from "../common/LinkRow";
-import { Section } from "../common/Section";
 import { Text } from "../common/Text";
+import { TitledGroup } from "../common/TitledGroup";
 
 export function AccountSettings(): ReactNode {
   const navigation = useNavigation();
@@ -45,7 +45,7 @@ export function AccountSettings(): ReactNode {
   }
 
   return (
-    <Section title="Account">
+    <TitledGroup title="Account">
       <Card>
         <View className="flex-row items-center gap-3 px-4 py-3">
           <Avatar name={user.displayName} />
@@ -56,7 +56,7 @@ export function AccountSettings(): ReactNode {
             </Text>
           </View>
         </View>
-        <Divider />
+        <Hairline />
         <LinkRow
           title="Change password"
           onPress={() => navigation.navigate("ChangePassword")}
@@ -68,6 +68,6 @@ export function AccountSettings(): ReactNode {
         onPress={() => submission.run(signOut)}
       />
       <FieldError message={submission.failure} />
-    </Section>
+    </TitledGroup>
   );
 }

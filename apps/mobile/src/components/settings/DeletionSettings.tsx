@@ -9,8 +9,8 @@ import { dateWithYear } from "../../words/dates";
 import { Button } from "../common/Button";
 import { FieldError } from "../common/FieldError";
 import { Notice } from "../common/Notice";
-import { Section } from "../common/Section";
 import { Text } from "../common/Text";
+import { TitledGroup } from "../common/TitledGroup";
 
 export function DeletionSettings(): ReactNode {
   const client = useClient();
@@ -32,7 +32,7 @@ export function DeletionSettings(): ReactNode {
   }
 
   return (
-    <Section title="Delete your account">
+    <TitledGroup title="Delete your account">
       <Text color="muted">
         This erases your account, the notes and comments you wrote, and each of
         your students whom no one else records for, with all their records. Your
@@ -54,6 +54,6 @@ export function DeletionSettings(): ReactNode {
         />
       )}
       <FieldError message={submission.failure} />
-    </Section>
+    </TitledGroup>
   );
 }

@@ -4,10 +4,10 @@ import { useLogbook, useLogbookState, usePorts } from "../../state/contexts";
 import { useToastFailure } from "../../state/failures";
 import { useRequiredContext } from "../../state/useRequiredContext";
 import { clockTime } from "../../words/dates";
-import { Card, Divider } from "../common/Card";
+import { Card, Hairline } from "../common/Card";
 import { LinkRow } from "../common/LinkRow";
-import { Section } from "../common/Section";
 import { SwitchRow } from "../common/SwitchRow";
+import { TitledGroup } from "../common/TitledGroup";
 import { ReminderNotice } from "./ReminderNotice";
 import { ReminderContext } from "./ReminderProvider";
 
@@ -32,14 +32,14 @@ export function ReminderSettings(): ReactNode {
   }
 
   return (
-    <Section title="Reminder">
+    <TitledGroup title="Reminder">
       <Card>
         <SwitchRow
           label="End-of-day reminder"
           value={reminderOn}
           onChange={(on) => turn(on).catch(toastFailure)}
         />
-        <Divider />
+        <Hairline />
         <LinkRow
           title="Time"
           subtitle="Monday to Friday"
@@ -55,6 +55,6 @@ export function ReminderSettings(): ReactNode {
           onDismiss={() => setPickingTime(false)}
         />
       )}
-    </Section>
+    </TitledGroup>
   );
 }

@@ -6,10 +6,10 @@ import type { SchoolYear } from "@jotwren/domain/user";
 import { useLogbook, useLogbookState } from "../../state/contexts";
 import { useSubmission } from "../../state/useSubmission";
 import { useToday } from "../../state/useToday";
-import { Card, Divider } from "../common/Card";
+import { Card, Hairline } from "../common/Card";
 import { FieldError } from "../common/FieldError";
-import { Section } from "../common/Section";
 import { Text } from "../common/Text";
+import { TitledGroup } from "../common/TitledGroup";
 import { DaySetting } from "./DaySetting";
 
 export function SchoolYearSettings(): ReactNode {
@@ -24,7 +24,7 @@ export function SchoolYearSettings(): ReactNode {
   }
 
   return (
-    <Section title="School year">
+    <TitledGroup title="School year">
       <Card>
         <DaySetting
           label="First day"
@@ -33,7 +33,7 @@ export function SchoolYearSettings(): ReactNode {
           range={{ to: today }}
           onChange={(day) => change({ schoolYearStart: day })}
         />
-        <Divider />
+        <Hairline />
         <DaySetting
           label="Last day"
           day={user.schoolYearEnd}
@@ -48,6 +48,6 @@ export function SchoolYearSettings(): ReactNode {
           ? "Notes and marks can be dated back to the first day."
           : "Without a first day, notes and marks can be dated up to 365 days back."}
       </Text>
-    </Section>
+    </TitledGroup>
   );
 }

@@ -8,8 +8,8 @@ import Lock from "lucide-react-native/icons/lock";
 import { ScrollView } from "react-native";
 
 import { useLogbook, useStudentFile } from "../../state/contexts";
+import { BusyNotice } from "../common/BusyNotice";
 import { Button } from "../common/Button";
-import { Loading } from "../common/Loading";
 import { Placard } from "../common/Placard";
 
 type Props = { studentId: string; children(file: StudentFile): ReactNode };
@@ -32,7 +32,7 @@ export function StudentGate({ studentId, children }: Props): ReactNode {
   if (file?.history === "open") return children(file);
   return (
     <ScrollView>
-      {needsOpening && <Loading label="Opening" />}
+      {needsOpening && <BusyNotice label="Opening" />}
       {file?.history === "unreadable" && (
         <Placard
           icon={CircleAlert}

@@ -9,11 +9,11 @@ import { View } from "react-native";
 import { countOf } from "../../words/phrases";
 import { Avatar } from "../common/Avatar";
 import { Button } from "../common/Button";
-import { Card, Divider } from "../common/Card";
+import { Card, Hairline } from "../common/Card";
 import { IconButton } from "../common/IconButton";
 import { LinkRow } from "../common/LinkRow";
-import { Section } from "../common/Section";
 import { Text } from "../common/Text";
+import { TitledGroup } from "../common/TitledGroup";
 
 /** The student's name and charts, above their notes. */
 export function StudentOverview({ file }: { file: StudentFile }): ReactNode {
@@ -46,7 +46,7 @@ export function StudentOverview({ file }: { file: StudentFile }): ReactNode {
           />
         )}
       </View>
-      <Section title="Charts">
+      <TitledGroup title="Charts">
         <Card>
           {file.charts.map((chart) => (
             <Fragment key={chart.id}>
@@ -60,7 +60,7 @@ export function StudentOverview({ file }: { file: StudentFile }): ReactNode {
                   })
                 }
               />
-              <Divider />
+              <Hairline />
             </Fragment>
           ))}
           <Button
@@ -71,7 +71,7 @@ export function StudentOverview({ file }: { file: StudentFile }): ReactNode {
             onPress={() => navigation.navigate("ChartEdit", { studentId: id })}
           />
         </Card>
-      </Section>
+      </TitledGroup>
     </View>
   );
 }

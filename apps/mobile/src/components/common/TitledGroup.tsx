@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Text } from "./Text";
 
-export function Section({
+export function TitledGroup({
   title,
   children,
 }: PropsWithChildren<{ title: string }>): ReactNode {

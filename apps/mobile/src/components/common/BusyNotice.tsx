@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from "react-native";
 import { usePalette } from "../../theme/usePalette";
 import { Text } from "./Text";
 
-export function Loading({ label }: { label: string }): ReactNode {
+export function BusyNotice({ label }: { label: string }): ReactNode {
   const palette = usePalette();
   return (
     <View

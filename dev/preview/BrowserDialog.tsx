@@ -7,7 +7,7 @@ import "./dialog.css";
 type DialogProps = { title: string; onDismiss(): void; children: ReactNode };
 
 /** Stands in for a dialog that the phone's system draws. It shows while it is mounted. */
-export function Dialog({
+export function BrowserDialog({
   title,
   onDismiss,
   children,
