@@ -31,7 +31,8 @@ function expectNothingDoubled({ network }: World) {
   const stamps = new Map<unknown, unknown>();
   for (const body of network.replyBodies) {
     JSON.parse(body, (_, value) => {
-      const words = value?.updatedAt && wordsIn(value);
+      const isUser = value?.email !== undefined;
+      const words = value?.updatedAt && !isUser && wordsIn(value);
       if (words) {
         expect(value.updatedAt, words).toBe(
           stamps.get(words) ?? value.updatedAt,

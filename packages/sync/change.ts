@@ -5,7 +5,7 @@ import {
   markSchema,
 } from "@jotwren/domain/chart/dayRecords";
 import { noteSchema } from "@jotwren/domain/note";
-import { tombstoneSchema } from "@jotwren/domain/record";
+import { stampField, tombstoneSchema } from "@jotwren/domain/record";
 import { studentSchema } from "@jotwren/domain/student";
 import { settingsChangeSchema } from "@jotwren/domain/user";
 import { z } from "zod";
@@ -17,7 +17,10 @@ export const UNSENT_VERSION = 0;
 
 /** One record as the user left it, or as the server returned it. */
 export const changeSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("settings"), record: settingsChangeSchema }),
+  z.object({
+    kind: z.literal("settings"),
+    record: settingsChangeSchema.extend(stampField),
+  }),
   z.object({ kind: z.literal("students"), record: studentSchema }),
   z.object({ kind: z.literal("deletedStudents"), record: tombstoneSchema }),
   z.object({ kind: z.literal("notes"), record: noteSchema }),

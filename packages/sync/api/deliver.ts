@@ -6,7 +6,7 @@ import {
   markWriteSchema,
 } from "@jotwren/domain/chart/dayRecords";
 import { noteWriteSchema } from "@jotwren/domain/note";
-import { tombstoneSchema } from "@jotwren/domain/record";
+import { stampField, tombstoneSchema } from "@jotwren/domain/record";
 import { studentWriteSchema } from "@jotwren/domain/student";
 import { userSchema } from "@jotwren/domain/user";
 import { type ZodType, z } from "zod";
@@ -62,7 +62,9 @@ function writeFor({ student, change }: QueueItem): BatchWrite {
 
 function replySchemaFor({ kind }: Change): ZodType<Change> {
   if (kind === "settings") {
-    return userSchema.transform((record) => ({ kind, record }));
+    return userSchema
+      .extend(stampField)
+      .transform((record) => ({ kind, record }));
   }
   const sameKind = z.preprocess((record) => ({ kind, record }), changeSchema);
   if (kind !== "students" && kind !== "notes") return sameKind;
