@@ -1,22 +1,15 @@
 import type { Queryable } from "@jotwren/database/connect";
 import { access, students } from "@jotwren/database/schema/students";
 import { canRecord, type Role } from "@jotwren/domain/student";
-import { and, eq, not, type SQL } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 
 import { noAccess } from "../refusal";
 
 export type Asking = { userId: string; studentId: string };
 type Standing = { role: Role; version: number };
 
-const standingColumns = { role: access.role, version: students.version };
-const accessToStudent = eq(access.studentId, students.id);
-
-function openTo({ userId, studentId }: Asking): SQL | undefined {
-  return and(
-    eq(students.id, studentId),
-    eq(access.userId, userId),
-    not(students.deleted),
-  );
+function openTo({ userId, studentId }: Asking): SQL {
+  return sql`students.id = ${studentId} and access.user_id = ${userId} and not students.deleted`;
 }
 
 /** Any role may read. Gives that role and the student's version. */
@@ -25,9 +18,9 @@ export async function requireReader(
   asking: Asking,
 ): Promise<Standing> {
   const [standing] = await db
-    .select(standingColumns)
+    .select({ role: access.role, version: students.version })
     .from(students)
-    .innerJoin(access, accessToStudent)
+    .innerJoin(access, eq(access.studentId, students.id))
     .where(openTo(asking));
   if (!standing) throw noAccess();
   return standing;
@@ -45,27 +38,39 @@ export function writeForStudent<Result extends { version: number }>(
   apply: (tx: Queryable, version: number) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
-    // The access row is locked too, so that a role taken away during the wait is seen.
-    const [standing] = await tx
-      .select(standingColumns)
-      .from(students)
-      .innerJoin(access, accessToStudent)
-      .where(openTo(asking))
-      .for("no key update")
-      .prepare("lock_student")
-      .execute();
+    const standing = await lockAndRaiseVersion(tx, asking);
     if (!standing || !canRecord(standing.role)) throw noAccess();
 
-    const version = standing.version + 1;
+    const { version } = standing;
     const record = await apply(tx, version);
-    if (record.version === version) {
+    const storedNothing = record.version !== version;
+    if (storedNothing) {
       await tx
         .update(students)
-        .set({ version })
-        .where(eq(students.id, asking.studentId))
-        .prepare("set_student_version")
-        .execute();
+        .set({ version: version - 1 })
+        .where(eq(students.id, asking.studentId));
     }
     return record;
   });
+}
+
+/** The access row is locked too, so that a role taken away during the wait is seen. */
+async function lockAndRaiseVersion(
+  tx: Queryable,
+  asking: Asking,
+): Promise<Standing | undefined> {
+  const lockedAccess = sql`(
+    select student_id, role from students join access on student_id = students.id
+    where ${openTo(asking)}
+    for no key update
+  ) as locked`;
+  const [standing] = await tx
+    .update(students)
+    .set({ version: sql`version + 1` })
+    .from(lockedAccess)
+    .where(sql`students.id = locked.student_id`)
+    .returning({ role: sql<Role>`locked.role`, version: students.version })
+    .prepare("lock_and_raise_version")
+    .execute();
+  return standing;
 }

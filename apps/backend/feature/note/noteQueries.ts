@@ -45,7 +45,7 @@ const liveAndDeleted = sql`(
   select id, student_id, version from deleted_notes
 ) as live_and_deleted`;
 
-/** Finds the id among live and deleted notes alike. For a new note, this is the only read. */
+/** Finds the id among live and deleted notes alike. */
 export async function traceNoteId(
   db: Queryable,
   id: string,
@@ -62,11 +62,16 @@ export async function traceNoteId(
   return trace;
 }
 
-/** False when a note on another student has just taken the id. */
-export async function insertNote(tx: Queryable, note: Note): Promise<boolean> {
+/** False when a note has the id, or had it. The values follow the table's column order. */
+export async function insertIfNew(tx: Queryable, note: Note): Promise<boolean> {
+  const unlessDeleted = sql`
+    select ${note.id}, ${note.studentId}, ${note.authorId}, ${note.kind}, ${note.text}, ${note.date},
+      ${note.tough}, ${note.before}, ${note.after}, ${note.intensity},
+      ${note.createdAt}, ${note.updatedAt}, ${note.version}
+    where not exists (select from deleted_notes where id = ${note.id})`;
   const { count } = await tx
     .insert(notes)
-    .values(note)
+    .select(unlessDeleted)
     .onConflictDoNothing()
     .prepare("insert_note")
     .execute();

@@ -11,7 +11,7 @@ import { noAccess, Refusal } from "../../refusal";
 import {
   eraseNote,
   findNote,
-  insertNote,
+  insertIfNew,
   replaceNote,
   traceNoteId,
 } from "./noteQueries";
@@ -26,14 +26,16 @@ export async function recordNote(
 
   const asking = { userId: user.id, studentId: write.studentId };
   return writeForStudent(db, asking, async (tx, version) => {
-    const stored = await findAsAuthor(tx, asking, id);
-    if (!stored) {
+    const author = { authorId: user.id, authorName: user.displayName };
+    const note = { ...write, ...author, id, version };
+    // Most notes are new, so the insert comes before any read. A refusal rolls it back.
+    if (await insertIfNew(tx, note)) {
       checkDate(write, user, clock);
-      const author = { authorId: user.id, authorName: user.displayName };
-      const note = { ...write, ...author, id, version };
-      if (!(await insertNote(tx, note))) throw noAccess();
       return note;
     }
+
+    const stored = await findAsAuthor(tx, asking, id);
+    if (!stored) throw noAccess();
     if ("deleted" in stored || !isLater(write, stored)) return stored;
 
     if (write.date !== stored.date) checkDate(write, user, clock);
