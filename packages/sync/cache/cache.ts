@@ -16,7 +16,7 @@ import {
   type RosterEntry,
   withoutRecords,
 } from "./cacheState";
-import { type Incoming, monthOf } from "./shelves";
+import { type Incoming, shelfForDay } from "./shelves";
 import { storedStudents } from "./storedStudents";
 
 const rosterEntrySchema = studentSchema.omit({ version: true });
@@ -51,7 +51,10 @@ export async function openCache(
   const inTurn = pLimit(1);
 
   const roster = await storage.read(rosterKey, rosterSchema).catch(() => null);
-  const opened = await stored.readFrom(monthOf(today), roster?.students ?? []);
+  const opened = await stored.readFrom(
+    shelfForDay(today),
+    roster?.students ?? [],
+  );
   const store = createStore<CacheState>(() => ({
     user,
     rosterKnown: roster?.known ?? false,

@@ -11,7 +11,7 @@ import {
   recordsByKind,
 } from "../recordKinds";
 
-/** A student's records: a shelf for each month, named `YYYY-MM`, and one for those with no date. */
+/** A student's records: a shelf for each half of a month, named by its first day, and one for those with no date. */
 export type Shelves = ReadonlyMap<string, Records>;
 
 export const UNDATED = "undated";
@@ -21,12 +21,14 @@ export type Incoming = { records: Records; deletedNotes: Tombstone[] };
 
 const EMPTY_SHELF = recordsByKind(() => []);
 
-export function monthOf(day: Day): string {
-  return day.slice(0, "YYYY-MM".length);
+/** Home reads today's shelf and each sync writes it whole, so a shelf is kept short. */
+export function shelfForDay(day: Day): string {
+  const month = day.slice(0, "YYYY-MM".length);
+  return day < `${month}-16` ? `${month}-01` : `${month}-16`;
 }
 
 function shelfOf(record: RecordOf[RecordKind]): string {
-  return "date" in record ? monthOf(record.date) : UNDATED;
+  return "date" in record ? shelfForDay(record.date) : UNDATED;
 }
 
 export function incomingFrom(changes: Change[]): Incoming {
@@ -42,17 +44,17 @@ export function incomingFrom(changes: Change[]): Incoming {
   };
 }
 
-/** An edited or deleted note does not say which month it was in, so it may touch any of them. */
+/** An edited or deleted note does not say which shelf it was on, so it may touch any of them. */
 export function shelvesTouchedBy(
   { records, deletedNotes }: Incoming,
   existing: Iterable<string>,
 ): Set<string> {
-  const mayLeaveAMonth =
+  const mayLeaveAShelf =
     deletedNotes.length > 0 ||
     records.notes.some((note) => note.updatedAt !== note.createdAt);
   return new Set([
     ...Object.values(records).flat().map(shelfOf),
-    ...(mayLeaveAMonth ? existing : []),
+    ...(mayLeaveAShelf ? existing : []),
   ]);
 }
 

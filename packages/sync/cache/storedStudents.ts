@@ -26,8 +26,8 @@ type Progress = z.infer<typeof progressSchema>;
 
 /** Each student has a storage key per shelf, and one for how far the download has come. */
 type StoredStudents = {
-  /** Leaves the months before `firstMonth` unread. */
-  readFrom(firstMonth: string, roster: RosterEntry[]): Promise<CachedStudent[]>;
+  /** Leaves the shelves before `firstShelf` unread. */
+  readFrom(firstShelf: string, roster: RosterEntry[]): Promise<CachedStudent[]>;
   readHistory(cached: CachedStudent): Promise<CachedStudent>;
   /** Reads the shelves that the records touch. Any unreadable one is given up, to be downloaded again. */
   readFor(cached: CachedStudent, incoming: Incoming): Promise<CachedStudent>;
@@ -87,13 +87,13 @@ export function storedStudents(
   async function readStudent(
     student: RosterEntry,
     names: string[],
-    firstMonth: string,
+    firstShelf: string,
   ): Promise<CachedStudent> {
     const unread = names.filter((name) => name !== PROGRESS);
     const [cached, progress] = await Promise.all([
       readShelves(
         { ...withoutRecords(student), unread },
-        (name) => name === UNDATED || name >= firstMonth,
+        (name) => name === UNDATED || name >= firstShelf,
       ),
       storage
         .read(keyFor(student.id, PROGRESS), progressSchema)
@@ -109,11 +109,11 @@ export function storedStudents(
   }
 
   return {
-    async readFrom(firstMonth, roster) {
+    async readFrom(firstShelf, roster) {
       const names = await storedNames();
       return Promise.all(
         roster.map((student) =>
-          readStudent(student, names.get(student.id) ?? [], firstMonth),
+          readStudent(student, names.get(student.id) ?? [], firstShelf),
         ),
       );
     },

@@ -25,7 +25,7 @@ type SenderOptions = {
 };
 
 async function cacheReplies(cache: Cache, accepted: Accepted[]): Promise<void> {
-  // Gathered by student, so that a batch stores each month once.
+  // Gathered by student, so that a batch stores each shelf once.
   const byStudent = new Map<string, Change[]>();
   for (const { item, stored } of accepted) {
     if (stored.kind === "settings") {

@@ -42,6 +42,24 @@ test("notes run newest first, by date, then by when they were logged", async () 
   ]);
 });
 
+test("a range across the middle of a month gives the days inside it", async () => {
+  const { phone, sam, goal } = await classroom();
+  for (const date of ["2026-09-14", "2026-09-15", "2026-09-16", "2026-09-17"]) {
+    await phone.tap(sam, goal, date);
+  }
+  await pass();
+
+  const marks = marksIn(phone.file(sam), {
+    from: "2026-09-15",
+    to: "2026-09-16",
+  });
+
+  expect(marks.map(({ date }) => date).sort()).toEqual([
+    "2026-09-15",
+    "2026-09-16",
+  ]);
+});
+
 test("a range across two months gives the days inside it", async () => {
   const { phone, sam, goal } = await classroom();
   for (const date of ["2026-09-25", "2026-09-28", "2026-10-02", "2026-10-05"]) {

@@ -1,6 +1,6 @@
 import { type DayRange, isWithin } from "@jotwren/domain/days";
 
-import { monthOf } from "../cache/shelves";
+import { shelfForDay } from "../cache/shelves";
 import { isOfKind } from "../change";
 import type { Layers, Shown, SyncState } from "../logbookTypes";
 import type { QueueItem } from "../queue/queueItem";
@@ -23,14 +23,14 @@ export function overlay<Kind extends RecordKind>(
   kind: Kind,
   range?: DayRange,
 ): Shown<RecordOf[Kind]>[] {
-  const months = range && { from: monthOf(range.from), to: monthOf(range.to) };
+  const names = range && { from: shelfForDay(range.from), to: range.to };
   const isWanted = (record: RecordOf[RecordKind]): boolean =>
     !range || ("date" in record && isWithin(record.date, range));
 
-  // By key, since a kill while a note changes month leaves it in both until the next sync.
+  // By key, since a kill while a note changes shelf leaves it on both until the next sync.
   const byKey = new Map<string, Shown<RecordOf[Kind]>>();
-  for (const [month, shelf] of shelves) {
-    if (months && !isWithin(month, months)) continue;
+  for (const [name, shelf] of shelves) {
+    if (names && !isWithin(name, names)) continue;
     for (const record of shelf[kind].filter(isWanted)) {
       const key = recordKey(kind, record);
       if (!queued.has(key)) byKey.set(key, shown(record, "synced"));
