@@ -33,6 +33,16 @@ test("the teacher shares part of a class of 28 with the counselor", async () => 
   ]);
 });
 
+test("the charts have six weeks of marks", async () => {
+  const db = await emptyDatabase();
+
+  await seedIfEmpty(db);
+
+  const weeks =
+    await db.$client`select distinct date_trunc('week', date) from marks`;
+  expect(weeks.length).toBeGreaterThanOrEqual(6);
+});
+
 test("seeding again adds nothing", async () => {
   const db = await emptyDatabase();
   await seedIfEmpty(db);

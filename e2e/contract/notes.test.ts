@@ -86,6 +86,16 @@ describe.each(await bothBackends())(
       expect(reply).toMatchObject(refusal(403, "no_access"));
     });
 
+    test("only its author edits a note", async () => {
+      const { add, sam } = await teacherWithGoal();
+      const { id } = await add("notes", noteWrite(sam));
+      const { http } = await newColleague(sam, "recorder");
+
+      const reply = await http.put(`/notes/${id}`, noteWrite(sam));
+
+      expect(reply).toMatchObject(refusal(403, "no_access"));
+    });
+
     test("only its author deletes a note", async () => {
       const { add, sam } = await teacherWithGoal();
       const { id } = await add("notes", noteWrite(sam));

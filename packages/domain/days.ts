@@ -22,6 +22,10 @@ export function shiftDay(day: Day, days: number): Day {
   return dayjs(day).add(days, "day").format(DAY_FORMAT);
 }
 
+export function onlyDay(day: Day): DayRange {
+  return { from: day, to: day };
+}
+
 export function isWithin(day: Day, range: DayRange): boolean {
   return range.from <= day && day <= range.to;
 }

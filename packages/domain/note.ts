@@ -8,6 +8,13 @@ import { textUpTo } from "./text";
 export const NOTE_KINDS = ["win", "growth", "observation", "concern"] as const;
 export type NoteKind = (typeof NOTE_KINDS)[number];
 
+export const KIND_LABELS: Record<NoteKind, string> = {
+  win: "Win",
+  growth: "Growth",
+  observation: "Observation",
+  concern: "Concern",
+};
+
 export const INTENSITIES = ["low", "medium", "high"] as const;
 export type Intensity = (typeof INTENSITIES)[number];
 

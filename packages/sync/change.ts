@@ -40,6 +40,14 @@ export function isOfKind<Kind extends RecordKind>(
   return change.kind === kind;
 }
 
+/** Whether the change deletes its record or clears it. */
+export function leavesNothing({ kind, record }: Change): boolean {
+  if (kind === "marks") return record.value === null;
+  if (kind === "dayComments") return record.text === "";
+  if (kind === "dayStatuses") return record.status === null;
+  return "deleted" in record;
+}
+
 export function deletion(
   kind: "students" | "notes",
   id: string,

@@ -30,7 +30,7 @@ export function createClient(ports: SyncPorts): Client {
       ports,
       storage: storageInUse,
       signal,
-      onExpired: () => reopenAfter(stored.expire).catch(asProblem),
+      onExpired: forgetTokens,
     });
     return { status: "signedIn", logbook: session.logbook };
   }
@@ -54,6 +54,10 @@ export function createClient(ports: SyncPorts): Client {
     });
   }
 
+  async function forgetTokens(): Promise<void> {
+    await reopenAfter(stored.expire).catch(asProblem);
+  }
+
   function post(path: string, body: object): Promise<AxiosResponse<unknown>> {
     return createHttp(ports.server, running.signal).post(path, body);
   }
@@ -69,6 +73,8 @@ export function createClient(ports: SyncPorts): Client {
     async start() {
       await reopenAfter().catch(asProblem);
     },
+
+    forgetTokens,
 
     stop: () => running.abort(),
 

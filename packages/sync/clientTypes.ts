@@ -16,6 +16,8 @@ export type Client = {
   account: StoreApi<Account>;
   /** Opens the stored sign-in, if there is one, without waiting for the network. */
   start(): Promise<void>;
+  /** The way out when the keychain stays unreadable. It leads to Sign-in, and keeps the queue. */
+  forgetTokens(): Promise<void>;
   /** Ends timers and listeners, and ignores replies that are still to come. */
   stop(): void;
   signIn(credentials: Credentials): Promise<void>;

@@ -34,7 +34,7 @@ export type StudentFile = {
   charts: ShownChart[];
   /** False until the student's records have been downloaded once. True for a student added here. */
   downloaded: boolean;
-  /** This month is always in memory. Earlier ones come with `openStudent`. */
+  /** Today is always in memory. Earlier days come with `openStudent`. */
   history: "closed" | "open" | "unreadable";
   /** Not for screens, which read records through `studentFile.ts`. */
   layers: Layers;
@@ -64,6 +64,8 @@ export type LogbookState = {
   unsent: UnsentChange[];
   /** "unreachable": the phone has a network, but the last request got a 5xx or no reply of ours. */
   connection: "online" | "offline" | "unreachable";
+  /** Why the last download stopped short, or null. */
+  downloadFailure: string | null;
 };
 
 type Unstamped<Write> = Omit<Write, "updatedAt">;
@@ -102,7 +104,7 @@ export type LogbookWrites = {
 /** One user's records on this phone. */
 export type Logbook = LogbookWrites & {
   store: StoreApi<LogbookState>;
-  /** Brings the student's earlier months into memory. Never rejects: see `history`. */
+  /** Brings the student's earlier records into memory. Never rejects: see `history`. */
   openStudent(studentId: string): Promise<void>;
   /** Sends what is ready, then downloads. Never rejects: see `connection` and `unsent`. */
   sync(): Promise<void>;

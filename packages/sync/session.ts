@@ -62,6 +62,12 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     clock,
     connection,
     signal,
+    onDownloadEnd(problem) {
+      const downloadFailure = problem?.message ?? null;
+      if (downloadFailure !== store.getState().downloadFailure) {
+        store.setState({ downloadFailure });
+      }
+    },
   });
 
   function canRecordFor(studentId: string): boolean {
@@ -112,7 +118,7 @@ export async function openSession(options: SessionOptions): Promise<Session> {
           .catch(
             reword(
               "unreachable",
-              "Changing your password needs a connection. Check yours and try again.",
+              "Changing your password needs a connection, and the server didn't answer. If you are signed out, try the new password first.",
             ),
           );
         await api.setTokens({ accessToken, refreshToken });

@@ -46,7 +46,7 @@ const STATUSES: [Endpoint, number[]][] = [
   ["PUT /marks", [200, 200, 200, 403, 403, 401]],
   ["PUT /day-comments", [200, 200, 200, 403, 403, 401]],
   ["PUT /day-statuses", [200, 200, 200, 403, 403, 401]],
-  ["POST /batch", [200, 200, 200, 200, 200, 401]],
+  ["POST /batch", [200, 200, 200, 403, 403, 401]],
 ];
 
 async function statusFor(route: Endpoint, who: (typeof CALLERS)[number]) {
@@ -70,7 +70,9 @@ async function statusFor(route: Endpoint, who: (typeof CALLERS)[number]) {
     chart,
     goal,
   })[route];
-  return (await caller.send(...methodAndPath(route, parts), parts.body)).status;
+  const reply = await caller.send(...methodAndPath(route, parts), parts.body);
+  // A batch is judged by the write that it carries.
+  return reply.body.results?.[0].status ?? reply.status;
 }
 
 describe(`the answers to ${CALLERS.join(", ")}`, () => {

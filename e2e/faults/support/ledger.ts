@@ -68,6 +68,8 @@ export function createLedger(now: () => Date) {
       for (const save of savesOf(identityOf(fields)))
         save.withdrawn ||= isAmong(gone, save);
       const shown = phoneSnapshot(phone).get(identityOf(fields));
+      // Clearing what was never sent only cancels it.
+      if (!shown && !fields.deleted) return;
       const range = fields.deleted ? FINAL : stampRange(shown, now());
       const [change] = without(phone.unsent(), before);
       saves.push({ ...range, fields, change, withdrawn: false });

@@ -11,6 +11,16 @@ export type MarkValue = (typeof MARK_VALUES)[number];
 export const AWAY_REASONS = ["absent", "noSchool"] as const;
 export type AwayReason = (typeof AWAY_REASONS)[number];
 
+export const AWAY_LABELS: Record<AwayReason, string> = {
+  absent: "Absent",
+  noSchool: "No school",
+};
+
+export function markLabel(value: MarkValue | null): string {
+  if (value === null) return "Not marked";
+  return value === "met" ? "Met" : "Not met";
+}
+
 /** A tap cycles a cell: blank, met, not met, blank. */
 export function nextMarkValue(value: MarkValue | null): MarkValue | null {
   if (value === null) return "met";

@@ -6,7 +6,7 @@ import { z } from "zod";
 
 import type { Api } from "../api/api";
 import type { Cache } from "../cache/cache";
-import { asProblem } from "../problem";
+import { asProblem, type Problem } from "../problem";
 
 const STUDENTS_AT_A_TIME = 6;
 
@@ -38,25 +38,31 @@ async function downloadStudents(api: Api, cache: Cache): Promise<void> {
   await cache.setRoster(students);
 
   // One student's failure holds up no other, but a dead network is not waited out once for each.
-  let reachable = true;
+  const problems: Problem[] = [];
   await pLimit(STUDENTS_AT_A_TIME).map(students, async (student) => {
-    if (!reachable || !isBehind(cache, student)) return;
+    const unreachable = problems.some(({ code }) => code === "unreachable");
+    if (unreachable || !isBehind(cache, student)) return;
     try {
       await downloadRecords(api, cache, student.id);
     } catch (error) {
-      if (asProblem(error).code === "unreachable") reachable = false;
+      problems.push(asProblem(error));
     }
   });
+  if (problems[0]) throw problems[0];
 }
 
 async function downloadUser(api: Api, cache: Cache): Promise<void> {
   await cache.updateUser(await api.request({ url: "/me" }, userSchema));
 }
 
-/** Brings the cache up to date as far as it can. What fails is fetched by the next download. */
-export async function download(api: Api, cache: Cache): Promise<void> {
-  await Promise.all([
+/** Brings the cache up to date as far as it can, and gives what stopped it. The next download fetches the rest. */
+export async function download(
+  api: Api,
+  cache: Cache,
+): Promise<Problem | null> {
+  const [userProblem, studentsProblem] = await Promise.all([
     downloadUser(api, cache).catch(asProblem),
     downloadStudents(api, cache).catch(asProblem),
   ]);
+  return studentsProblem ?? userProblem ?? null;
 }

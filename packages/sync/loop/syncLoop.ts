@@ -4,7 +4,7 @@ import type { Api } from "../api/api";
 import type { Cache } from "../cache/cache";
 import type { Clock } from "../clock";
 import type { SyncPorts } from "../ports";
-import { asProblem } from "../problem";
+import { asProblem, type Problem } from "../problem";
 import type { Queue } from "../queue/queue";
 import { createBackoff } from "./backoff";
 import type { Connection } from "./connection";
@@ -28,6 +28,7 @@ type SyncLoopOptions = {
   clock: Clock;
   connection: Connection;
   signal: AbortSignal;
+  onDownloadEnd(problem: Problem | null): void;
 };
 
 export function startSyncLoop(options: SyncLoopOptions): SyncLoop {
@@ -67,7 +68,7 @@ export function startSyncLoop(options: SyncLoopOptions): SyncLoop {
     const wasBackingOff = backoff.isWaiting();
     await sendReady();
     if (!isOnline()) return;
-    await download(api, cache);
+    options.onDownloadEnd(await download(api, cache));
     // The download has shown that the server is back.
     if (wasBackingOff && connection.reachesServer()) {
       backoff.cutShort();

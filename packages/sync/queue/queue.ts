@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import type { StoreApi } from "zustand/vanilla";
 
-import { deletion } from "../change";
+import { deletion, leavesNothing } from "../change";
 import { nextBatch } from "./nextBatch";
 import {
   type Edit,
@@ -55,15 +55,15 @@ export function createQueue(stored: StoredQueue, newId: () => string): Queue {
     return stored.remove([...dependentsOf(item), item]);
   }
 
-  async function add({ student, change, replaces }: Edit): Promise<void> {
+  async function add({ replaces, ...edit }: Edit): Promise<void> {
+    const { change } = edit;
     const id = newId();
     const key = keyOf(change) ?? id;
     const waiting = items.get(key);
-    const isDeletion = "deleted" in change.record;
     // Once attempted, a request that seemed to fail may still have reached the server.
-    if (isDeletion && waiting && isNewRecord(waiting) && !waiting.attempted) {
-      return cancel(waiting);
-    }
+    const neverLeft = waiting && isNewRecord(waiting) && !waiting.attempted;
+    // Sending a blank instead would erase what a colleague has entered meanwhile.
+    if (neverLeft && leavesNothing(change)) return cancel(waiting);
 
     const place = waiting ?? {
       position: stored.nextPosition(),
@@ -74,8 +74,7 @@ export function createQueue(stored: StoredQueue, newId: () => string): Queue {
       ...place,
       id,
       key,
-      student,
-      change,
+      ...edit,
       attempts: 0,
       failure: null,
     };

@@ -6,6 +6,8 @@ import { recordKey } from "../recordKinds";
 const editSchema = z.object({
   /** Named here so that a failed change can be explained after the student has gone. Null for settings. */
   student: z.object({ id: z.string(), displayName: z.string() }).nullable(),
+  /** For a mark, and for the same reason. */
+  goalLabel: z.string().optional(),
   change: changeSchema,
   /** The stamp of the server's record that this replaces. Null until the record is known to be there. */
   replaces: z.string().nullable(),

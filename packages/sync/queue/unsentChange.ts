@@ -1,16 +1,8 @@
-import type { NoteKind } from "@jotwren/domain/note";
+import { AWAY_LABELS, markLabel } from "@jotwren/domain/chart/dayRecords";
+import { KIND_LABELS } from "@jotwren/domain/note";
 
 import type { UnsentChange } from "../logbookTypes";
 import { isNewRecord, type QueueItem } from "./queueItem";
-
-const NOTE_TITLES: Record<NoteKind, string> = {
-  win: "Win",
-  growth: "Growth",
-  observation: "Observation",
-  concern: "Concern",
-};
-const MARK_TITLES = { met: "Goal met", notMet: "Goal not met" };
-const STATUS_TITLES = { absent: "Absent", noSchool: "No school" };
 
 function wordsFor(item: QueueItem): { title: string; text?: string } {
   const { kind, record } = item.change;
@@ -29,7 +21,7 @@ function wordsFor(item: QueueItem): { title: string; text?: string } {
         record.after && `After: ${record.after}`,
       ];
       return {
-        title: NOTE_TITLES[record.kind],
+        title: KIND_LABELS[record.kind],
         text: lines.filter(Boolean).join("\n"),
       };
     }
@@ -41,13 +33,13 @@ function wordsFor(item: QueueItem): { title: string; text?: string } {
       return { title: `${newOrEdited} goal`, text: record.label };
     case "marks":
       return {
-        title: record.value ? MARK_TITLES[record.value] : "Mark cleared",
+        title: `${markLabel(record.value)}: ${item.goalLabel ?? "a goal"}`,
       };
     case "dayComments":
       return { title: "Day comment", text: record.text };
     case "dayStatuses":
       return {
-        title: record.status ? STATUS_TITLES[record.status] : "In school",
+        title: record.status ? AWAY_LABELS[record.status] : "In school",
       };
   }
 }

@@ -7,7 +7,6 @@ import { ALL_DAYS } from "./phone";
 test.each([
   [1, "met"],
   [2, "notMet"],
-  [3, null],
   [20, "notMet"],
 ])("%i fast taps leave a cell as %s", async (taps, value) => {
   const { phone, api, sam, goal } = await classroom();
@@ -16,6 +15,26 @@ test.each([
   await pass();
 
   expect(api.recordsFor(sam).marks).toMatchObject([{ value }]);
+});
+
+test("a mark taken back offline does not erase a colleague's", async () => {
+  const { phone, api, counselor, sam, goal } = await classroom();
+  phone.goOffline();
+  api.setMark(counselor, goal, TODAY, "notMet");
+  for (let taps = 0; taps < 3; taps++) await phone.tap(sam, goal);
+
+  await phone.reconnect();
+
+  expect(api.recordsFor(sam).marks).toMatchObject([{ value: "notMet" }]);
+});
+
+test("an unsent mark names its goal", async () => {
+  const { phone, sam, goal } = await classroom();
+  phone.goOffline();
+
+  await phone.tap(sam, goal);
+
+  expect(phone.unsent()).toMatchObject([{ title: "Met: Stays on task" }]);
 });
 
 test("a tap while the last one is in flight wins", async () => {

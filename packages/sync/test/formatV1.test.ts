@@ -34,7 +34,7 @@ test("a v1 queue opens with every kind of change, in order", async () => {
     "Élodie",
     "Daily goals",
     "Raises a hand",
-    "Goal met",
+    "Met: Stays on task",
     "Waiting comment",
     "No school",
     "Settings",

@@ -19,7 +19,7 @@ async function counselorWithRefusedNote() {
   return { ...room, phone };
 }
 
-test("a refused note fails at once, with its student, text and reason", async () => {
+test("a refused note is listed with its student, text and reason", async () => {
   const { phone, sam } = await counselorWithRefusedNote();
 
   expect(phone.unsent()).toMatchObject([

@@ -72,6 +72,19 @@ test("a change that timed out and lands late does not undo a later one", async (
   expect(api.userFor(teacher).reminderTime).toBe("16:00");
 });
 
+test("a failed change does not hide a later one", async () => {
+  const { phone, api } = await classroom();
+  api.fail(503);
+  await phone.logbook().changeSettings({ reminderOn: true });
+  await pass(HOUR);
+  api.recover();
+
+  await phone.logbook().changeSettings({ reminderOn: false });
+  await pass();
+
+  expect(phone.state().user.reminderOn).toBe(false);
+});
+
 test("a portal's JSON is not taken for the server accepting a change", async () => {
   const { phone, api } = await classroom();
   api.fail("jsonPortal");

@@ -94,12 +94,19 @@ test("waiting notes arrive when the same user signs in again", async () => {
   expect(phone.notes(sam)).toHaveLength(3);
 });
 
-test("another user neither sees nor sends the waiting notes", async () => {
-  const { phone, api, counselor, sam } = await expiredWithThreeNotes();
+test("another user does not see the waiting notes", async () => {
+  const { phone, counselor } = await expiredWithThreeNotes();
 
   await phone.signIn(counselor);
 
   expect(phone.unsent()).toEqual([]);
+});
+
+test("another user does not send the waiting notes", async () => {
+  const { phone, api, counselor, sam } = await expiredWithThreeNotes();
+
+  await phone.signIn(counselor);
+
   expect(api.notesFor(sam)).toEqual([]);
 });
 

@@ -151,3 +151,13 @@ test("a school year cannot end before it starts", async () => {
     phone.logbook().changeSettings({ schoolYearEnd: "2026-06-01" }),
   ).rejects.toThrow("The school year must end after it starts.");
 });
+
+test("a back-dated note records when it was really logged", async () => {
+  const { phone, sam } = await classroom();
+
+  await phone.logNote(sam, { text: "Read aloud", date: "2026-09-30" });
+
+  expect(phone.notes(sam)).toMatchObject([
+    { date: "2026-09-30", createdAt: new Date().toISOString() },
+  ]);
+});

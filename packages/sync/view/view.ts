@@ -10,12 +10,11 @@ import { aToZ, buildFile } from "./buildFile";
 type Sources = CacheState & QueueState;
 
 function userIn({ user, byStudent }: Sources): User {
-  const settings = [...(byStudent.get(null)?.values() ?? [])];
-  return Object.assign(
-    {},
-    user,
-    ...settings.map(({ change }) => change.record),
+  // A failed change would go on hiding every later one.
+  const waiting = [...(byStudent.get(null)?.values() ?? [])].filter(
+    (item) => !item.failure,
   );
+  return Object.assign({}, user, ...waiting.map(({ change }) => change.record));
 }
 
 function byName(
@@ -76,6 +75,7 @@ export function createView(
     rosterKnown: sources.rosterKnown,
     unsent: sources.unsent,
     connection: "online",
+    downloadFailure: null,
   }));
 
   function update(): void {

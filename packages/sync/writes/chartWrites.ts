@@ -1,10 +1,11 @@
+import type { Goal } from "@jotwren/domain/chart/chart";
 import {
   type MarkValue,
   nextMarkValue,
 } from "@jotwren/domain/chart/dayRecords";
-import type { Day, DayRange } from "@jotwren/domain/days";
+import { onlyDay } from "@jotwren/domain/days";
 
-import type { Cell, LogbookWrites } from "../logbookTypes";
+import type { Cell, LogbookWrites, Shown, StudentFile } from "../logbookTypes";
 import { dayCommentsIn, dayStatusesIn, marksIn } from "../studentFile";
 import type { Write } from "./write";
 import { requireFile, requireLoggable } from "./writeRules";
@@ -19,8 +20,11 @@ type ChartWrites = Pick<
   | "setDayStatus"
 >;
 
-function only(day: Day): DayRange {
-  return { from: day, to: day };
+function findGoal(
+  { charts }: StudentFile,
+  goalId: string,
+): Shown<Goal> | undefined {
+  return charts.flatMap(({ goals }) => goals).find(({ id }) => id === goalId);
 }
 
 export function chartWrites(write: Write): ChartWrites {
@@ -32,7 +36,7 @@ export function chartWrites(write: Write): ChartWrites {
     return write((context) => {
       const file = requireFile(context, studentId);
       requireLoggable(cell.date, context);
-      const shown = marksIn(file, only(cell.date)).find(
+      const shown = marksIn(file, onlyDay(cell.date)).find(
         ({ goalId }) => goalId === cell.goalId,
       );
       const value = valueAfter(shown?.value ?? null);
@@ -44,6 +48,7 @@ export function chartWrites(write: Write): ChartWrites {
       };
       return {
         student: file.student,
+        goalLabel: findGoal(file, cell.goalId)?.label,
         shown,
         change: { kind: "marks", record },
       };
@@ -67,12 +72,14 @@ export function chartWrites(write: Write): ChartWrites {
 
     saveGoal: (studentId, goal) =>
       write((context) => {
-        const { student, charts } = requireFile(context, studentId);
-        const shown = charts
-          .flatMap(({ goals }) => goals)
-          .find(({ id }) => id === goal.id);
+        const file = requireFile(context, studentId);
+        const shown = findGoal(file, goal.id);
         const record = { ...goal, ...context.stamp(shown) };
-        return { student, shown, change: { kind: "goals", record } };
+        return {
+          student: file.student,
+          shown,
+          change: { kind: "goals", record },
+        };
       }),
 
     cycleMark: (studentId, cell) => writeMark(studentId, cell, nextMarkValue),
@@ -84,7 +91,7 @@ export function chartWrites(write: Write): ChartWrites {
         const file = requireFile(context, studentId);
         requireLoggable(comment.date, context);
         // The day's comment is the latest of anyone's, so that is the one to beat.
-        const [shown] = dayCommentsIn(file, only(comment.date))
+        const [shown] = dayCommentsIn(file, onlyDay(comment.date))
           .filter(({ chartId }) => chartId === comment.chartId)
           .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
         const record = {
@@ -103,7 +110,7 @@ export function chartWrites(write: Write): ChartWrites {
       write((context) => {
         const file = requireFile(context, status.studentId);
         requireLoggable(status.date, context);
-        const [shown] = dayStatusesIn(file, only(status.date));
+        const [shown] = dayStatusesIn(file, onlyDay(status.date));
         const record = {
           ...status,
           ...context.author,

@@ -20,6 +20,7 @@ export type WriteContext = LogbookState & {
 
 export type Draft = {
   student: Edit["student"];
+  goalLabel?: string;
   change: Change;
   shown?: Stamped;
 };
@@ -63,12 +64,13 @@ export function createWrite({
     inTurn(async () => {
       const draft = makeDraft(context());
       if (!draft) return;
-      const { student, change, shown } = draft;
+      const { student, goalLabel, change, shown } = draft;
       await save({
         student: student && {
           id: student.id,
           displayName: student.displayName,
         },
+        goalLabel,
         change: parseInput(changeSchema, change),
         replaces: shown?.updatedAt ?? null,
       });
