@@ -15,8 +15,8 @@ import {
 
 type Name = string | RegExp;
 
-// Long enough for a sheet to slide in or out.
-const SETTLE_MS = 300;
+// Long enough for a sheet to slide in or out, and for the next tap not to be a double tap.
+const SETTLE_MS = 400;
 
 const finger = userEvent.setup({
   advanceTimers(ms) {

@@ -42,6 +42,8 @@ export function ScreenStack(): ReactNode {
         <Stack.Screen
           name="QuickNote"
           component={QuickNoteScreen}
+          // Otherwise a tap on a second student would swap the name above the first one's draft.
+          getId={({ params }) => params.student.id}
           options={{ title: "New note" }}
         />
         <Stack.Screen

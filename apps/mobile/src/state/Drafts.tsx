@@ -5,6 +5,9 @@ import {
   useState,
 } from "react";
 
+import type { Day } from "@jotwren/domain/days";
+import { createStore, type StoreApi } from "zustand";
+
 import type { NoteDraft } from "../components/note/noteDraft";
 import { useRequiredContext } from "./useRequiredContext";
 
@@ -12,16 +15,20 @@ import { useRequiredContext } from "./useRequiredContext";
 type Drafts = {
   /** By student id. */
   notes: Map<string, NoteDraft>;
-  /** By chart id and day. */
-  dayComments: Map<string, string>;
+  /** Those that could not be saved, by `commentDraftKey`. */
+  dayComments: StoreApi<Record<string, string | undefined>>;
 };
+
+export function commentDraftKey(chartId: string, date: Day): string {
+  return `${chartId} ${date}`;
+}
 
 const DraftsContext = createContext<Drafts | null>(null);
 
 export function DraftsProvider({ children }: PropsWithChildren): ReactNode {
   const [drafts] = useState<Drafts>(() => ({
     notes: new Map(),
-    dayComments: new Map(),
+    dayComments: createStore(() => ({})),
   }));
   return <DraftsContext value={drafts}>{children}</DraftsContext>;
 }

@@ -156,10 +156,21 @@ describe("an archived chart", () => {
     expect(button(/^Sam R\./)).toHaveAccessibleName("Sam R.");
   });
 
+  test("is read-only when it is opened from Student Detail", async () => {
+    const { api, phone, teacher, sam } = school();
+    api.addChart(teacher, sam, { goals: ["Starts work"], archived: true });
+    await openApp(phone, teacher);
+    await tap("Sam R.");
+    await tap("Notes and charts");
+
+    await tap("Daily goals, Archived");
+
+    expect(button(cell("Starts work", "Thursday"))).toBeDisabled();
+  });
+
   test("takes marks again once it is restored", async () => {
     await onChartEdit();
     await tap("Archive chart");
-    expect(button(cell("Starts work", "Thursday"))).toBeDisabled();
     await tap("Edit chart");
 
     await tap("Restore chart");

@@ -102,6 +102,16 @@ describe("a colleague's mark", () => {
     expect(stateOf("Kind words", "Wednesday")).toBe("Met");
   });
 
+  test("arrives on opening the chart", async () => {
+    const { api, phone, teacher, counselor, chart } = schoolWithChart();
+    await openApp(phone, teacher);
+    api.setMark(counselor, chart.goals[1], YESTERDAY, "met");
+
+    await tap(/^Sam R\., Daily goals/);
+
+    expect(stateOf("Kind words", "Wednesday")).toBe("Met");
+  });
+
   test("arrives on pulling down", async () => {
     const { api, counselor, chart } = await openChart();
     api.setMark(counselor, chart.goals[1], YESTERDAY, "met");
@@ -156,6 +166,19 @@ describe("edge states", () => {
     await openChart(place);
 
     expect(button(cell("Starts work", "Wednesday"))).toBeDisabled();
+  });
+
+  test("a chart that is only partly downloaded shows no grid", async () => {
+    const place = schoolWithChart();
+    place.phone.storage.refuse("write", "progress");
+    await openApp(place.phone, place.teacher);
+    screen.unmount();
+    place.phone.goOffline();
+    await openApp(place.phone);
+
+    await tap("Sam R., Daily goals, Not downloaded");
+
+    expect(screen.getByText("Not downloaded yet")).toBeVisible();
   });
 
   test("access withdrawn while the chart is open takes the chart away", async () => {

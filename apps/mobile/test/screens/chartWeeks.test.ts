@@ -54,6 +54,7 @@ describe("changing the week", () => {
 
   test("a tap on the strip goes to that week", async () => {
     await openChart();
+    await tap(/^Starts work, Monday/);
 
     await tap("Week of Sep 14, no marks");
 
@@ -62,7 +63,7 @@ describe("changing the week", () => {
 
   test("This week comes back", async () => {
     await openChart();
-    await tap(/^Week of Sep 14/);
+    await tap("Previous week");
 
     await tap("This week");
 
@@ -82,6 +83,24 @@ test("the current week's total is so far", async () => {
   await tap(/^Starts work, Monday/);
 
   expect(screen.getByText("1 of 1 met so far · 100%")).toBeVisible();
+});
+
+test("a week at its target says so", async () => {
+  await openChart();
+
+  await tap(/^Starts work, Monday/);
+
+  expect(screen.getByText("Target 80% reached")).toBeVisible();
+});
+
+test("a whole week away says so", async () => {
+  const place = schoolWithChart();
+  for (const day of schoolDaysOf("2026-10-05"))
+    place.api.setDayStatus(place.teacher, place.sam, day, "noSchool");
+
+  await openChart(place);
+
+  expect(screen.getByText("Away all week")).toBeVisible();
 });
 
 describe("a finished week with one absence and one blank", () => {
@@ -113,16 +132,16 @@ Oct 5 – 9, 2026
 10 of 15 met · 67% (target 80%)
 1 unmarked · 1 day absent
 
-Goal 1: 4 of 4 met
+Goal 1 (4 of 4 met)
 Mon met, Tue met, Wed absent, Thu met, Fri met
 
-Goal 2: 2 of 4 met
+Goal 2 (2 of 4 met)
 Mon met, Tue not met, Wed absent, Thu met, Fri not met
 
-Goal 3: 1 of 3 met
+Goal 3 (1 of 3 met)
 Mon not met, Tue not met, Wed absent, Thu met, Fri not marked
 
-Goal 4: 3 of 4 met
+Goal 4 (3 of 4 met)
 Mon met, Tue met, Wed absent, Thu met, Fri not met`;
 
   test("reads 10 of 15 met", async () => {

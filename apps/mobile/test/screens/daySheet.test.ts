@@ -98,7 +98,7 @@ describe("a day comment", () => {
 
     await tap("Done");
 
-    expect(screen.getByText(/too long to save/)).toBeVisible();
+    expect(screen.getByText(/^Comment not saved. Shorten/)).toBeVisible();
   });
 
   test("over 300 characters is kept as a draft", async () => {
@@ -106,7 +106,7 @@ describe("a day comment", () => {
     await fill("Day comment", "a".repeat(301));
     await tap("Done");
 
-    await tap(TODAYS_HEADER);
+    await tap("Finish the comment");
 
     expect(commentField()).toHaveDisplayValue("a".repeat(301));
   });
@@ -130,6 +130,18 @@ describe("a day comment", () => {
     await pass(30_000);
 
     expect(commentField()).toHaveDisplayValue("Settled after");
+  });
+
+  test("that a colleague replaced is the one that its author edits", async () => {
+    const place = schoolWithChart();
+    place.api.setDayComment(place.teacher, place.chart, TODAY, "Calm start.");
+    place.api.setDayComment(place.counselor, place.chart, TODAY, "Late bus.");
+
+    await openToday(place);
+
+    expect(screen.getByLabelText("Earlier, you wrote")).toHaveDisplayValue(
+      "Calm start.",
+    );
   });
 
   test("that replaces a colleague's leaves theirs under Earlier", async () => {
@@ -158,6 +170,14 @@ describe("a day away", () => {
       expect(stateOf("Starts work", "Thursday")).toBe(reason);
     },
   );
+
+  test("is not erased by a tap on what is already chosen", async () => {
+    const { api } = await openToday();
+
+    await choose("In school");
+
+    expect(api.takeRequests("PUT")).toEqual([]);
+  });
 
   test("can be taken back from one of its cells, with its marks", async () => {
     const place = schoolWithChart();

@@ -25,6 +25,15 @@ test("a class that has not been downloaded does not look empty", async () => {
   expect(screen.getByText("Not downloaded yet")).toBeVisible();
 });
 
+test("a download that the phone has no room for says so", async () => {
+  const { phone, teacher } = school();
+  phone.storage.refuse("write", "roster");
+
+  await openApp(phone, teacher);
+
+  expect(screen.getByText(/Free up some space/)).toBeVisible();
+});
+
 test("a first download that failed is tried again by itself", async () => {
   const { api, phone, teacher } = school();
   api.fail(503, "GET");
@@ -101,17 +110,34 @@ describe("a one-touch Win", () => {
     expect(screen.getByText(/This phone couldn't save that/)).toBeVisible();
   });
 
-  test("keeps its own five seconds of Undo when another follows", async () => {
+  test("is not undone by a double tap on another's Undo", async () => {
     await onHome(["Kai"]);
     await hold("Sam R.");
-    await pass(2000);
     await hold("Kai");
-    expect(button("Undo Win for Sam R.")).toBeVisible();
 
-    await pass(2000);
+    fireEvent.press(button("Undo Win for Sam R."));
+    await pass(150);
+    await tap("Undo Win for Kai");
+
+    expect(button("Kai, 1 note today")).toBeVisible();
+  });
+
+  test("keeps its Undo when another follows", async () => {
+    await onHome(["Kai"]);
+    await hold("Sam R.");
+
+    await hold("Kai");
+
+    expect(button("Undo Win for Sam R.")).toBeEnabled();
+  });
+
+  test("loses its Undo after five seconds", async () => {
+    await onHome();
+    await hold("Sam R.");
+
+    await pass(4700);
 
     expect(screen.queryByLabelText("Undo Win for Sam R.")).toBeNull();
-    expect(button("Undo Win for Kai")).toBeVisible();
   });
 });
 
@@ -183,53 +209,5 @@ describe("the name filter", () => {
     await fill("Find a student", "student");
 
     expect(screen.queryByText("Reading block")).toBeNull();
-  });
-});
-
-describe("a note that the server refuses", () => {
-  async function openListAfterRefusal() {
-    const place = await onHome();
-    place.api.unshare(place.sam, place.teacher);
-    await tap("Sam R.");
-    await fill("Note", "Left the room twice.");
-    await tap("Send");
-    await tap("1 failed");
-    return place;
-  }
-
-  test.each([
-    "Sam R.",
-    "Left the room twice.",
-    "You can no longer record for this student",
-  ])("is listed with %j", async (words) => {
-    await openListAfterRefusal();
-
-    expect(screen.getByText(words)).toBeOnTheScreen();
-  });
-
-  test("is sent by Retry once access is back", async () => {
-    const { api, teacher, sam } = await openListAfterRefusal();
-    api.share(sam, teacher);
-
-    await tap("Retry Observation for Sam R.");
-
-    expect(api.notesFor(sam)).toHaveLength(1);
-  });
-
-  test("goes on Discard", async () => {
-    await openListAfterRefusal();
-
-    await tap("Discard Observation for Sam R.");
-
-    expect(screen.getByText("All caught up")).toBeOnTheScreen();
-  });
-
-  test("stays when Discard is not confirmed", async () => {
-    const { phone } = await openListAfterRefusal();
-    phone.confirm.mockResolvedValueOnce(false);
-
-    await tap("Discard Observation for Sam R.");
-
-    expect(screen.getByText("Left the room twice.")).toBeOnTheScreen();
   });
 });

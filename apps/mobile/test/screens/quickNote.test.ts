@@ -1,6 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { button, choose, fill, goBack, happen, tap, toggle } from "../actions";
+import {
+  button,
+  choose,
+  fill,
+  goBack,
+  happen,
+  pass,
+  tap,
+  toggle,
+} from "../actions";
 import { YESTERDAY } from "../clock";
 import { openApp, school } from "../openApp";
 
@@ -50,6 +59,17 @@ test("a double tap on Send makes one note", async () => {
     fireEvent.press(send);
     fireEvent.press(send);
   });
+
+  expect(api.notesFor(sam)).toHaveLength(1);
+});
+
+test("a double tap on Send does not land on Undo", async () => {
+  const { api, sam } = await onQuickNote();
+  await fill("Note", "Asked for a break.");
+
+  fireEvent.press(button("Send"));
+  await pass(150);
+  await tap("Undo Observation for Sam R.");
 
   expect(api.notesFor(sam)).toHaveLength(1);
 });

@@ -86,6 +86,16 @@ describe("at launch", () => {
     expect(screen.queryByText("No students yet")).toBeNull();
   });
 
+  test("a keychain that cannot be read leaves a way to Sign-in", async () => {
+    const { phone, teacher } = await afterEarlierUse();
+    jest.spyOn(phone.ports.tokens, "read").mockRejectedValueOnce(new Error());
+    await openApp(phone);
+
+    await tap("Sign in again");
+
+    expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(teacher.email);
+  });
+
   test("storage that cannot be read can be tried again, still signed in", async () => {
     const { phone } = await afterEarlierUse();
     phone.storage.refuse("read");

@@ -28,6 +28,7 @@ describe("Student Detail", () => {
       tough: true,
       intensity: "low",
       before: "Recess",
+      after: "A walk",
     });
     api.addNote(teacher, sam, {
       kind: "growth",
@@ -75,6 +76,7 @@ describe("Student Detail", () => {
     /^Mr\. Okafor · /,
     "Tough moment · Low intensity",
     "Before: Recess",
+    "After: A walk",
   ])("shows %s with a colleague's tough moment", async (words) => {
     await onDetail();
 

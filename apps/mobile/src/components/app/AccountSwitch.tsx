@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { DemoClassroom } from "../../demo/DemoClassroom";
 import { LogbookContext, useClient, usePorts } from "../../state/contexts";
 import { DraftsProvider } from "../../state/Drafts";
+import { Button } from "../common/Button";
 import { ReminderProvider } from "../settings/ReminderProvider";
 import { SignInScreen } from "../signIn/SignInScreen";
 import { Classroom } from "./Classroom";
@@ -36,7 +37,13 @@ export function AccountSwitch(): ReactNode {
         <TroubleScreen
           title="Jotwren couldn't open your notes"
           onRetry={client.start}
-        />
+        >
+          <Button
+            label="Sign in again"
+            look="link"
+            onPress={client.forgetTokens}
+          />
+        </TroubleScreen>
       )}
       {account.status === "signedOut" && !inDemo && (
         <SignInScreen

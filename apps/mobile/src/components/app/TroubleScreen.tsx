@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { ScrollView } from "react-native";
@@ -6,13 +6,9 @@ import { ScrollView } from "react-native";
 import { Button } from "../common/Button";
 import { Placard } from "../common/Placard";
 
-export function TroubleScreen({
-  title,
-  onRetry,
-}: {
-  title: string;
-  onRetry(): void;
-}): ReactNode {
+type Props = PropsWithChildren<{ title: string; onRetry(): void }>;
+
+export function TroubleScreen({ title, onRetry, children }: Props): ReactNode {
   return (
     <ScrollView
       className="flex-1 bg-canvas"
@@ -24,6 +20,7 @@ export function TroubleScreen({
         message="Nothing that you saved has been discarded."
       >
         <Button label="Try again" onPress={onRetry} />
+        {children}
       </Placard>
     </ScrollView>
   );

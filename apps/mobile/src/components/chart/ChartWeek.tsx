@@ -13,6 +13,7 @@ import { DayHeaders } from "./DayHeaders";
 import { MarkGrid } from "./MarkGrid";
 import { ShareSheet } from "./ShareSheet";
 import { commentsInWeek, type OpenChart, weekOf } from "./shownWeek";
+import { UnsavedComments } from "./UnsavedComments";
 import { useChartHeader } from "./useChartHeader";
 import { useWeekChoice } from "./useWeekChoice";
 import { WeekBar } from "./WeekBar";
@@ -66,6 +67,11 @@ export function ChartWeek({ open }: { open: OpenChart }): ReactNode {
             onComment={commentOn}
           />
           <View className="gap-4 p-4">
+            <UnsavedComments
+              chartId={open.chart.id}
+              week={week}
+              onComment={commentOn}
+            />
             <ChartNotices open={open} />
             <WeekProgress
               open={open}

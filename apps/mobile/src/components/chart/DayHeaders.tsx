@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { AWAY_LABELS } from "@jotwren/domain/chart/dayRecords";
 import type { SchoolDay } from "@jotwren/domain/chart/week";
 import type { Day } from "@jotwren/domain/days";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
@@ -11,7 +12,6 @@ import { joinParts } from "../../words/phrases";
 import { HoldablePressable } from "../common/HoldablePressable";
 import { Icon } from "../common/Icon";
 import { SLOT_TEXT_SCALE, Text } from "../common/Text";
-import { AWAY_LABELS } from "./chartWords";
 import { CELL_INSET, GRID_PADDING } from "./gridLayout";
 
 const LOOKS = {

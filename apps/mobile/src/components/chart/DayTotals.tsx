@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 
+import { AWAY_LABELS } from "@jotwren/domain/chart/dayRecords";
 import type { TotaledDay } from "@jotwren/domain/chart/week";
 import { View } from "react-native";
 
 import { spokenDay } from "../../words/dates";
 import { SLOT_TEXT_SCALE, Text } from "../common/Text";
-import { AWAY_LABELS, tallyLabel } from "./chartWords";
+import { tallyLabel } from "./chartWords";
 import { GRID_PADDING } from "./gridLayout";
 
 export function DayTotals({ days }: { days: TotaledDay[] }): ReactNode {

@@ -59,13 +59,7 @@ export const MarkRow = memo(function MarkRow({
           {tallyLabel(tally)}
         </Text>
       </View>
-      <View
-        className="flex-row"
-        style={{
-          paddingHorizontal: GRID_PADDING,
-          opacity: readOnly ? 0.55 : 1,
-        }}
-      >
+      <View className="flex-row" style={{ paddingHorizontal: GRID_PADDING }}>
         {cells.map((cell, column) => {
           const off = cell.off || readOnly;
           const syncState = syncStates[column] ?? "synced";
@@ -88,7 +82,7 @@ export const MarkRow = memo(function MarkRow({
               }
               onHold={() => onComment(cell.date)}
               style={{ padding: CELL_INSET }}
-              className="active:opacity-70"
+              className={`active:opacity-70 ${off && cell.value ? "opacity-50" : "opacity-100"}`}
             >
               <CellDrawing
                 shape={shapeOf({ ...cell, off }, today)}

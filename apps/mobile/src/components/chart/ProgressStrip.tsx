@@ -78,6 +78,7 @@ const WeekColumn = memo(function WeekColumn({
             y={topOf(percent)}
             height={PLOT_HEIGHT - topOf(percent)}
             rx={5}
+            opacity={disabled ? 0.4 : 1}
             fill={reachesTarget(tally, target) ? palette.met : palette.outline}
           />
         )}

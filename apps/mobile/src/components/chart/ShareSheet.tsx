@@ -54,15 +54,15 @@ export function ShareSheet({
             />
           </Card>
         )}
-        <View className="rounded-xl bg-sunken p-3.5">
-          <Text selectable>{text}</Text>
-        </View>
         <FieldError message={submission.failure} />
         <Button
           label="Share as text"
           icon={Share}
           onPress={() => submission.run(() => shareText(text))}
         />
+        <View className="rounded-xl bg-sunken p-3.5">
+          <Text selectable>{text}</Text>
+        </View>
       </View>
     </Sheet>
   );

@@ -36,8 +36,8 @@ export function WeekProgress({
   );
 
   return (
-    <Card className="gap-2 px-2 pb-2 pt-3.5">
-      <View className="gap-0.5 px-2">
+    <Card className="gap-0.5 p-2">
+      <View className="gap-0.5 px-2 py-1.5">
         <Text role="heading" variant="title">
           {weekHeadline(week)}
         </Text>
@@ -57,7 +57,9 @@ export function WeekProgress({
           </Text>
         </View>
       </View>
-      <ProgressStrip weeks={weeks} target={target} choice={choice} />
+      {weeks.some(({ tally }) => tally.marked > 0) && (
+        <ProgressStrip weeks={weeks} target={target} choice={choice} />
+      )}
     </Card>
   );
 }

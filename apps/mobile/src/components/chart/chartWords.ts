@@ -1,18 +1,8 @@
-import type { AwayReason, MarkValue } from "@jotwren/domain/chart/dayRecords";
+import { AWAY_LABELS, markLabel } from "@jotwren/domain/chart/dayRecords";
 import { percentMet, type Tally } from "@jotwren/domain/chart/tally";
 import type { Week, WeekCell } from "@jotwren/domain/chart/week";
 
 import { countOf, joinParts } from "../../words/phrases";
-
-export const AWAY_LABELS: Record<AwayReason, string> = {
-  absent: "Absent",
-  noSchool: "No school",
-};
-
-export function markLabel(value: MarkValue | null): string {
-  if (value === null) return "Not marked";
-  return value === "met" ? "Met" : "Not met";
-}
 
 export function cellLabel(cell: WeekCell): string {
   return cell.away ? AWAY_LABELS[cell.away] : markLabel(cell.value);

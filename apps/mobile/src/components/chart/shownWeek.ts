@@ -8,6 +8,7 @@ import {
   type Day,
   type DayRange,
   fridayOf,
+  onlyDay,
   schoolDaysOf,
 } from "@jotwren/domain/days";
 import type {
@@ -53,7 +54,7 @@ export function commentsOn(
   { file, chart }: OpenChart,
   date: Day,
 ): CommentThread<Shown<DayComment>> {
-  const comments = dayCommentsIn(file, { from: date, to: date });
+  const comments = dayCommentsIn(file, onlyDay(date));
   return commentThread(
     comments.filter((comment) => comment.chartId === chart.id),
   );

@@ -43,7 +43,7 @@ function goalParagraph({ goal, cells, tally }: WeekRow): string {
     .map(
       (cell) => `${weekdayName(cell.date)} ${cellLabel(cell).toLowerCase()}`,
     );
-  return `${goal.label}: ${total}\n${days.join(", ")}`;
+  return `${goal.label} (${total})\n${days.join(", ")}`;
 }
 
 function commentLine(comment: SharedComment): string {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import {
+  AWAY_LABELS,
   AWAY_REASONS,
   type AwayReason,
 } from "@jotwren/domain/chart/dayRecords";
@@ -9,7 +10,6 @@ import { View } from "react-native";
 
 import { useLogbook } from "../../state/contexts";
 import { useSubmission } from "../../state/useSubmission";
-import { AWAY_LABELS } from "../chart/chartWords";
 import { Segments } from "../common/Segments";
 import { Text } from "../common/Text";
 

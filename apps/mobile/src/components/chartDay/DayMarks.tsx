@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
 import type { Goal } from "@jotwren/domain/chart/chart";
-import type { Day } from "@jotwren/domain/days";
+import { markLabel } from "@jotwren/domain/chart/dayRecords";
+import { type Day, onlyDay } from "@jotwren/domain/days";
 import type { StudentFile } from "@jotwren/sync/logbookTypes";
 import { marksIn } from "@jotwren/sync/studentFile";
 import { View } from "react-native";
 
 import type { ColorName } from "../../theme/palette";
-import { markLabel } from "../chart/chartWords";
 import { findMark } from "../chart/shownWeek";
 import { Byline } from "../common/Byline";
 import { SLOT_TEXT_SCALE, Text } from "../common/Text";
@@ -27,7 +27,7 @@ type Props = {
 
 /** Who marked each goal, and when. */
 export function DayMarks({ file, goals, date }: Props): ReactNode {
-  const marks = marksIn(file, { from: date, to: date });
+  const marks = marksIn(file, onlyDay(date));
   return (
     <TitledGroup title="Marks">
       {goals.map((goal) => {

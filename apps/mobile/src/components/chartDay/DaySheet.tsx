@@ -1,20 +1,19 @@
 import type { ReactNode } from "react";
 
-import { type Day, isWithin, mondayOf } from "@jotwren/domain/days";
+import { type Day, isWithin, mondayOf, onlyDay } from "@jotwren/domain/days";
 import { dayStatusesIn, notesIn } from "@jotwren/sync/studentFile";
 import { View } from "react-native";
 
 import { useLoggableDays } from "../../state/useToday";
 import { dayHeading } from "../../words/dates";
-import { commentsOn, type OpenChart, weekOf } from "../chart/shownWeek";
+import { type OpenChart, weekOf } from "../chart/shownWeek";
 import { Sheet } from "../common/Sheet";
 import { TitledGroup } from "../common/TitledGroup";
 import { LoggedNote } from "../note/LoggedNote";
 import { Attendance } from "./Attendance";
-import { DayCommentField } from "./DayCommentField";
+import { DayComments } from "./DayComments";
 import { DayMarks } from "./DayMarks";
 import { MarkRestButton } from "./MarkRestButton";
-import { QuotedComment } from "./QuotedComment";
 
 export type OpenDay = { date: Day; focusComment: boolean };
 
@@ -27,9 +26,8 @@ export function DaySheet({
 }: Props): ReactNode {
   const { file, chart } = open;
   const loggable = useLoggableDays();
-  const thatDay = { from: date, to: date };
+  const thatDay = onlyDay(date);
   const editable = isWithin(date, loggable) && !chart.archived;
-  const { current, earlier } = commentsOn(open, date);
   const away = dayStatusesIn(file, thatDay)[0]?.status ?? null;
   const notes = notesIn(file, thatDay);
   const goals = weekOf(open, mondayOf(date), loggable).rows.map(
@@ -39,22 +37,12 @@ export function DaySheet({
   return (
     <Sheet title={dayHeading(date, loggable.to)} onClosed={onClosed}>
       <View className="gap-4">
-        {editable && (
-          <DayCommentField
-            chart={chart}
-            date={date}
-            saved={current}
-            autoFocus={focusComment}
-          />
-        )}
-        {!editable && current && <QuotedComment comment={current} />}
-        {earlier.length > 0 && (
-          <TitledGroup title="Earlier">
-            {earlier.map((comment) => (
-              <QuotedComment key={comment.authorId} comment={comment} />
-            ))}
-          </TitledGroup>
-        )}
+        <DayComments
+          open={open}
+          date={date}
+          editable={editable}
+          autoFocus={focusComment}
+        />
         {editable && (
           <Attendance studentId={chart.studentId} date={date} away={away} />
         )}

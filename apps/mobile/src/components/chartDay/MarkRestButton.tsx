@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { useBottomSheet } from "@gorhom/bottom-sheet";
 import type { MarkValue } from "@jotwren/domain/chart/dayRecords";
-import type { Day } from "@jotwren/domain/days";
+import { type Day, onlyDay } from "@jotwren/domain/days";
 import type { StudentFile } from "@jotwren/sync/logbookTypes";
 import { marksIn } from "@jotwren/sync/studentFile";
 import CheckCheck from "lucide-react-native/icons/check-check";
@@ -87,10 +87,7 @@ function valueIn(
   goalId: string,
   date: Day,
 ): MarkValue | null {
-  return (
-    findMark(marksIn(file, { from: date, to: date }), goalId, date)?.value ??
-    null
-  );
+  return findMark(marksIn(file, onlyDay(date)), goalId, date)?.value ?? null;
 }
 
 function labelFor(blank: number, total: number): string {

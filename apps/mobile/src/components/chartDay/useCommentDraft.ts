@@ -1,15 +1,14 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 import type { Day } from "@jotwren/domain/days";
-import { LIMITS } from "@jotwren/domain/limits";
-import { cleanText, textLength } from "@jotwren/domain/text";
+import { cleanText } from "@jotwren/domain/text";
 import type { ShownChart } from "@jotwren/sync/logbookTypes";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { AppState } from "react-native";
 
 import { useLogbook } from "../../state/contexts";
-import { useDrafts } from "../../state/Drafts";
-import { useToastFailure } from "../../state/failures";
+import { commentDraftKey, useDrafts } from "../../state/Drafts";
+import { useExplainFailure } from "../../state/failures";
 import { useShowToast } from "../../state/toasts";
 
 type CommentDraft = { text: string; setText(text: string): void };
@@ -23,37 +22,29 @@ export function useCommentDraft(
   const logbook = useLogbook();
   const drafts = useDrafts().dayComments;
   const showToast = useShowToast();
-  const toastFailure = useToastFailure();
-  const key = `${chart.id} ${date}`;
+  const explain = useExplainFailure();
+  const key = commentDraftKey(chart.id, date);
   // Until the user types, the field follows the saved comment, which a colleague may change.
-  const [typed, setTyped] = useState(drafts.get(key));
-
-  function setText(text: string): void {
-    setTyped(text);
-    drafts.set(key, text);
-  }
+  const [typed, setTyped] = useState(drafts.getState()[key]);
 
   const save = useEffectEvent(async (): Promise<void> => {
-    const text = drafts.get(key);
-    if (text === undefined) return;
-    if (textLength(text) > LIMITS.dayComment) {
-      showToast({
-        icon: CircleAlert,
-        message: "That comment is too long to save. It's kept as a draft.",
-      });
-      return;
-    }
+    if (typed === undefined) return;
     try {
-      if (cleanText(text) !== savedText) {
+      if (cleanText(typed) !== savedText) {
         await logbook.setDayComment(chart.studentId, {
           chartId: chart.id,
           date,
-          text,
+          text: typed,
         });
       }
-      if (drafts.get(key) === text) drafts.delete(key);
+      drafts.setState({ [key]: undefined });
+      setTyped((latest) => (latest === typed ? undefined : latest));
     } catch (error) {
-      toastFailure(error);
+      drafts.setState({ [key]: typed });
+      showToast({
+        icon: CircleAlert,
+        message: `Comment not saved. ${explain(error)}`,
+      });
     }
   });
 
@@ -68,5 +59,5 @@ export function useCommentDraft(
     };
   }, []);
 
-  return { text: typed ?? savedText, setText };
+  return { text: typed ?? savedText, setText: setTyped };
 }

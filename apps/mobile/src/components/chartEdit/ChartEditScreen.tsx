@@ -10,13 +10,13 @@ import { useForm } from "react-hook-form";
 import type { ScreenProps } from "../../navigation/routes";
 import { useDiscardGuard } from "../../navigation/useDiscardGuard";
 import { useScreenSubmission } from "../../navigation/useScreenSubmission";
-import { useLogbook, usePorts } from "../../state/contexts";
+import { useLogbook, usePorts, useStudentFile } from "../../state/contexts";
+import { useSyncPolling } from "../../state/useSyncPolling";
 import { Button } from "../common/Button";
 import { FormField } from "../common/FormField";
 import { FormScreen } from "../common/FormScreen";
+import { changedChart, changedGoals } from "./chartChanges";
 import {
-  changedChart,
-  changedGoals,
   chartDraftSchema,
   type EditedChart,
   startChartDraft,
@@ -37,11 +37,15 @@ export function ChartEditScreen({
     defaultValues,
   });
   const guard = useDiscardGuard(form.formState.isDirty);
+  const latest = useStudentFile(studentId)?.charts.find(
+    ({ id }) => id === opened?.id,
+  );
+  useSyncPolling();
 
   async function save(edited: EditedChart): Promise<void> {
-    const chart = changedChart(edited, opened);
+    const chart = changedChart(edited, { opened, latest });
     if (chart) await logbook.saveChart(studentId, chart);
-    for (const goal of changedGoals(edited, opened, dayOf(now()))) {
+    for (const goal of changedGoals(edited, { opened, latest }, dayOf(now()))) {
       await logbook.saveGoal(studentId, goal);
     }
     guard.release();

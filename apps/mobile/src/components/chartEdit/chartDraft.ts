@@ -1,12 +1,7 @@
 import { chartWriteSchema, goalWriteSchema } from "@jotwren/domain/chart/chart";
-import type { Day } from "@jotwren/domain/days";
 import { DEFAULTS } from "@jotwren/domain/limits";
 import { cleanText } from "@jotwren/domain/text";
-import type {
-  ChartContent,
-  GoalContent,
-  ShownChart,
-} from "@jotwren/sync/logbookTypes";
+import type { ShownChart } from "@jotwren/sync/logbookTypes";
 import { z } from "zod";
 
 const goalDraftSchema = z
@@ -74,41 +69,4 @@ export function startChartDraft(
       ? [...goals, blankGoal(newId())]
       : goals,
   };
-}
-
-/** Only what the user changed is written, so a colleague's edit to anything else stands. */
-export function changedChart(
-  { goals: _, ...edited }: EditedChart,
-  opened: ShownChart | undefined,
-): ChartContent | null {
-  const same =
-    edited.title === opened?.title &&
-    edited.target === opened.target &&
-    edited.archived === opened.archived;
-  return same ? null : edited;
-}
-
-export function changedGoals(
-  edited: EditedChart,
-  opened: ShownChart | undefined,
-  today: Day,
-): GoalContent[] {
-  return edited.goals.flatMap(({ id, label, archived }, order) => {
-    const before = opened?.goals.find((goal) => goal.id === id);
-    if (
-      label === before?.label &&
-      archived === before.archived &&
-      order === before.order
-    )
-      return [];
-    return {
-      id,
-      chartId: edited.id,
-      label,
-      order,
-      archived,
-      addedOn: before?.addedOn ?? today,
-      archivedOn: archived ? (before?.archivedOn ?? today) : null,
-    };
-  });
 }

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { type UseFormReturn, useFieldArray } from "react-hook-form";
 
 import { usePorts } from "../../state/contexts";
+import { useSettled } from "../../state/useSettled";
 import {
   blankGoal,
   type ChartDraft,
@@ -39,6 +40,8 @@ export function useGoalDrafts(form: ChartForm): GoalDrafts {
     justAdded: goal.id === addedId,
   }));
   const active = entries.filter((goal) => !goal.archived);
+  // Taking a goal out moves the next one's button under the finger.
+  const settled = useSettled(active.length);
 
   return {
     active,
@@ -49,8 +52,11 @@ export function useGoalDrafts(form: ChartForm): GoalDrafts {
       // The form would focus the field before Android has attached it, and no keyboard would open.
       list.append(goal, { shouldFocus: false });
     },
-    remove: list.remove,
+    remove(index) {
+      if (settled) list.remove(index);
+    },
     async setArchived(index, archived) {
+      if (!settled) return;
       // An archived goal has no field, so a bad label must be mended first or it would block Save unseen.
       if (archived && !(await form.trigger(`goals.${index}.label`))) return;
       list.update(index, { ...form.getValues(`goals.${index}`), archived });

@@ -13,16 +13,20 @@ import { Placard } from "./Placard";
 export function AwaitingDownload({ what }: { what: string }): ReactNode {
   const logbook = useLogbook();
   const connection = useLogbookState((state) => state.connection);
+  const failure = useLogbookState((state) => state.downloadFailure);
   const retry = useSubmission();
   useSyncPolling();
 
-  if (connection === "online")
+  if (connection === "online" && failure === null)
     return <BusyNotice label={`Downloading ${what}`} />;
   return (
     <Placard
       icon={CloudOff}
       title="Not downloaded yet"
-      message={`Jotwren will download ${what} as soon as it can reach your school's server.`}
+      message={
+        failure ??
+        `Jotwren will download ${what} as soon as it can reach your school's server.`
+      }
     >
       <Button
         label="Try again"

@@ -36,7 +36,7 @@ export function LinkRow({
       <View className="flex-1">
         <Text className="font-medium">{title}</Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

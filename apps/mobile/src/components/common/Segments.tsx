@@ -38,7 +38,7 @@ export function Segments<Value>({
               role="radio"
               aria-label={option.label}
               aria-checked={chosen}
-              onPress={() => onChange(option.value)}
+              onPress={chosen ? undefined : () => onChange(option.value)}
               className={`min-h-11 min-w-[30%] grow items-center justify-center rounded-[10px] px-2 active:opacity-60 ${chosen ? "bg-primary" : "bg-transparent"}`}
             >
               <Text

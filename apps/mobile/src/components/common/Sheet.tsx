@@ -15,6 +15,7 @@ import { Portal } from "@gorhom/portal";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useSettled } from "../../state/useSettled";
 import { announce } from "../../words/announce";
 import { Button } from "./Button";
 import { useCoverScreen } from "./SheetHost";
@@ -68,10 +69,13 @@ export function Sheet({ title, onClosed, children }: Props): ReactNode {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const settled = useSettled();
   return (
     <BottomSheetBackdrop
       {...props}
       {...UNSPOKEN}
+      // Until then, a tap only sends the sheet to its open position.
+      pressBehavior={settled ? "close" : 0}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
     />

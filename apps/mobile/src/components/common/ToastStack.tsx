@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 
 import { useToastFailure } from "../../state/failures";
 import { type Toast, useToasts } from "../../state/toasts";
+import { useSettled } from "../../state/useSettled";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -16,14 +17,21 @@ export function ToastStack(): ReactNode {
   if (!focused) return null;
   return (
     <View pointerEvents="box-none" className="flex-col-reverse gap-2 px-4">
-      {toasts.map((toast) => (
-        <ToastBar key={toast.id} toast={toast} />
+      {toasts.map((toast, place) => (
+        <ToastBar key={toast.id} toast={toast} place={place} />
       ))}
     </View>
   );
 }
 
-function ToastBar({ toast }: { toast: Toast }): ReactNode {
+function ToastBar({
+  toast,
+  place,
+}: {
+  toast: Toast;
+  place: number;
+}): ReactNode {
+  const settled = useSettled(place);
   const dismiss = useToasts((state) => state.dismiss);
   const toastFailure = useToastFailure();
 
@@ -42,6 +50,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
         <Pressable
           role="button"
           aria-label={`Undo ${toast.message}`}
+          disabled={!settled}
           onPress={undo}
           className="justify-center self-stretch px-4 active:opacity-60"
         >

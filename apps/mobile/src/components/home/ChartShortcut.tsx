@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from "react";
 
-import { type Day, isSchoolDay } from "@jotwren/domain/days";
+import { AWAY_LABELS } from "@jotwren/domain/chart/dayRecords";
+import { type Day, isSchoolDay, onlyDay } from "@jotwren/domain/days";
 import type { ShownChart, StudentFile } from "@jotwren/sync/logbookTypes";
 import { dayStatusesIn, marksIn } from "@jotwren/sync/studentFile";
 import { useNavigation } from "@react-navigation/native";
 
-import { AWAY_LABELS } from "../chart/chartWords";
 import { Avatar } from "../common/Avatar";
 import { Card } from "../common/Card";
 import { LinkRow } from "../common/LinkRow";
@@ -40,7 +40,7 @@ export const ChartShortcut = memo(function ChartShortcut({
 });
 
 function describeToday({ file, chart, today }: Props): string {
-  const range = { from: today, to: today };
+  const range = onlyDay(today);
   const goalIds = chart.goals
     .filter((goal) => !goal.archived)
     .map((goal) => goal.id);

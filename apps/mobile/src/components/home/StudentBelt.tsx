@@ -27,7 +27,6 @@ export function StudentBelt({ files, today, onOpen, onWin }: Props): ReactNode {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={{ height: rows * tileHeight }}
-      contentContainerClassName="px-1"
       renderItem={({ item: column }) => (
         <View style={{ width: tileWidth }}>
           {column.map((file) => (

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
 
-import type { Day } from "@jotwren/domain/days";
+import { type Day, onlyDay } from "@jotwren/domain/days";
 import type { StudentFile } from "@jotwren/sync/logbookTypes";
 import { notesIn } from "@jotwren/sync/studentFile";
 import { View } from "react-native";
@@ -26,7 +26,7 @@ export const StudentTile = memo(function StudentTile({
   onWin,
 }: Props): ReactNode {
   const { id, displayName } = file.student;
-  const count = notesIn(file, { from: today, to: today }).length;
+  const count = notesIn(file, onlyDay(today)).length;
 
   return (
     <HoldablePressable
@@ -39,7 +39,7 @@ export const StudentTile = memo(function StudentTile({
       onPress={() => onOpen({ id, displayName })}
       onHold={() => onWin({ id, displayName })}
       style={{ height }}
-      className="items-center gap-1 px-0.5 pt-1 active:opacity-60"
+      className="items-center gap-1 pt-1 active:opacity-60"
     >
       <View>
         <Avatar name={displayName} large />

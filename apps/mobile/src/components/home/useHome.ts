@@ -45,8 +45,10 @@ export function useHome(): Home {
   }, [allFiles, filter]);
 
   const onOpen = useCallback(
-    (student: NamedStudent) =>
-      navigation.navigate("QuickNote", { student, day }),
+    (student: NamedStudent) => {
+      navigation.navigate("QuickNote", { student, day });
+      setFilter(null);
+    },
     [navigation, day],
   );
 

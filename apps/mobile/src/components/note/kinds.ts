@@ -1,4 +1,8 @@
-import type { Intensity, NoteKind } from "@jotwren/domain/note";
+import {
+  type Intensity,
+  KIND_LABELS,
+  type NoteKind,
+} from "@jotwren/domain/note";
 import type { LucideIcon } from "lucide-react-native";
 import Eye from "lucide-react-native/icons/eye";
 import Flag from "lucide-react-native/icons/flag";
@@ -15,21 +19,26 @@ type KindLook = {
 };
 
 export const KIND_LOOKS: Record<NoteKind, KindLook> = {
-  win: { label: "Win", icon: Star, color: "win", box: "border-win bg-winSoft" },
+  win: {
+    label: KIND_LABELS.win,
+    icon: Star,
+    color: "win",
+    box: "border-win bg-winSoft",
+  },
   growth: {
-    label: "Growth",
+    label: KIND_LABELS.growth,
     icon: TrendingUp,
     color: "growth",
     box: "border-growth bg-growthSoft",
   },
   observation: {
-    label: "Observation",
+    label: KIND_LABELS.observation,
     icon: Eye,
     color: "observation",
     box: "border-observation bg-observationSoft",
   },
   concern: {
-    label: "Concern",
+    label: KIND_LABELS.concern,
     icon: Flag,
     color: "concern",
     box: "border-concern bg-concernSoft",

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { NOTE_KINDS, type NoteKind } from "@jotwren/domain/note";
-import { ScrollView } from "react-native";
+import { View } from "react-native";
 
 import { Chip } from "../common/Chip";
 import { KIND_LOOKS } from "../note/kinds";
@@ -15,12 +15,10 @@ type Props = { kind: NoteKind | null; onChange(kind: NoteKind | null): void };
 
 export function KindFilter({ kind, onChange }: Props): ReactNode {
   return (
-    <ScrollView
-      horizontal
+    <View
       role="radiogroup"
       aria-label="Show notes"
-      showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-1.5 px-4"
+      className="flex-row flex-wrap gap-1.5 px-4"
     >
       {OPTIONS.map(({ value, label, icon }) => (
         <Chip
@@ -33,6 +31,6 @@ export function KindFilter({ kind, onChange }: Props): ReactNode {
           onPress={() => onChange(value)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }

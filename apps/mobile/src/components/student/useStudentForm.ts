@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
   type StudentContent,
@@ -36,6 +38,7 @@ export function useStudentForm(
     defaultValues: { displayName: existing?.displayName ?? "" },
   });
   const guard = useDiscardGuard(form.formState.isDirty);
+  const [hasAdded, setHasAdded] = useState(false);
 
   async function acceptsName(name: string): Promise<boolean> {
     const taken = logbook.store
@@ -73,6 +76,7 @@ export function useStudentForm(
 
   function startAnother(added: string): void {
     showToast({ icon: CircleCheck, message: `Added ${added}` });
+    setHasAdded(true);
     form.resetField("displayName");
     form.setFocus("displayName");
   }
@@ -98,7 +102,12 @@ export function useStudentForm(
   return {
     control: form.control,
     failure: submission.failure,
-    saveAndLeave: () => saveThen(leave),
+    async saveAndLeave() {
+      // After the last of several students, there is nothing left to save.
+      if (hasAdded && !form.formState.isDirty)
+        await submission.run(async () => leave());
+      else await saveThen(leave);
+    },
     saveAndAddAnother: () => saveThen(startAnother),
     remove: (student) => submission.run(() => askThenDelete(student)),
   };

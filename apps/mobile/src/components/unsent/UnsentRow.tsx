@@ -48,7 +48,7 @@ function FailureActions({ change }: { change: UnsentChange }): ReactNode {
         : "";
     const confirmed = await confirm({
       title: "Discard this change?",
-      message: `It will be deleted from this phone${others}.`,
+      message: `It will be gone for good${others}.`,
       confirmLabel: "Discard",
       destructive: true,
     });

@@ -29,7 +29,7 @@ export function UnsentSheet({ onClosed }: { onClosed(): void }): ReactNode {
   const listed = [...failed, ...waiting].slice(0, MOST_LISTED);
 
   return (
-    <Sheet title="Not sent yet" onClosed={onClosed}>
+    <Sheet title="Changes to send" onClosed={onClosed}>
       {unsent.length === 0 ? (
         <Placard
           icon={CircleCheck}
@@ -39,7 +39,9 @@ export function UnsentSheet({ onClosed }: { onClosed(): void }): ReactNode {
       ) : (
         <View className="gap-2">
           <Text color="muted" className="pb-1">
-            {WHY_WAITING[waiting.length > 0 ? connection : "online"]}
+            {waiting.length > 0
+              ? WHY_WAITING[connection]
+              : "These couldn't be sent. They stay on this phone until you discard them."}
           </Text>
           {listed.map((change) => (
             <UnsentRow key={change.id} change={change} />
