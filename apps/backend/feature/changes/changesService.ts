@@ -21,7 +21,7 @@ import {
 } from "../chart/dayRecordQueries";
 import { selectNotes, selectTombstones } from "../note/noteQueries";
 
-/** A write stamps one record, so this bounds a page. A student's busy year fits in one. */
+/** Each write but a user's deletion stamps one record, so this bounds a page. A student's busy year fits in one. */
 const VERSIONS_PER_PAGE = 2000;
 
 /**
