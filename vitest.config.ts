@@ -3,6 +3,8 @@ import { defaultExclude, defineConfig } from "vitest/config";
 // The phone's screens run under Jest: see apps/mobile/jest.config.js.
 export default defineConfig({
   test: {
+    // The default leaves a core idle, which on two cores is half of them.
+    maxWorkers: "100%",
     testTimeout: 30_000,
     hookTimeout: 60_000,
     projects: [
