@@ -10,3 +10,7 @@ textarea {
 svg {
   flex-shrink: 0;
 }
+
+:where(#root [dir="auto"]) {
+  min-width: 0;
+}

@@ -12,7 +12,7 @@ import { GRID_PADDING } from "./gridLayout";
 export function DayTotals({ days }: { days: TotaledDay[] }): ReactNode {
   return (
     <View
-      className="min-h-6 flex-row pt-1.5"
+      className="flex-row pt-1.5"
       style={{ paddingHorizontal: GRID_PADDING }}
     >
       {days.map(({ date, away, tally }) => (

@@ -13,6 +13,7 @@ import { useToastFailure } from "../../state/failures";
 import { Button } from "../common/Button";
 import { HOLD_MS } from "../common/HoldablePressable";
 import { Placard } from "../common/Placard";
+import { Text } from "../common/Text";
 import { DayTotals } from "./DayTotals";
 import { columnAt, useColumnWidth } from "./gridLayout";
 import { MarkRow } from "./MarkRow";
@@ -105,6 +106,11 @@ export function MarkGrid({
           />
         ))}
         <DayTotals days={week.days} />
+        {week.tally.marked === 0 && week.unmarked > 0 && !chart.archived && (
+          <Text variant="caption" color="muted" className="px-4">
+            Tap once for met, twice for not met.
+          </Text>
+        )}
       </View>
     </GestureDetector>
   );
