@@ -55,8 +55,8 @@ export function createQueue(stored: StoredQueue, newId: () => string): Queue {
     return stored.remove([...dependentsOf(item), item]);
   }
 
-  async function add({ replaces, ...edit }: Edit): Promise<void> {
-    const { change } = edit;
+  async function add(edit: Edit): Promise<void> {
+    const { student, goalLabel, change, replaces } = edit;
     const id = newId();
     const key = keyOf(change) ?? id;
     const waiting = items.get(key);
@@ -74,7 +74,9 @@ export function createQueue(stored: StoredQueue, newId: () => string): Queue {
       ...place,
       id,
       key,
-      ...edit,
+      student,
+      goalLabel,
+      change,
       attempts: 0,
       failure: null,
     };
