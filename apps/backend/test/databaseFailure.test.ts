@@ -73,7 +73,7 @@ describe("after a database error", () => {
   });
 });
 
-test("the request log holds a route's pattern, and nothing that the caller sent", async () => {
+test("the request log holds a route's pattern in place of what the caller sent", async () => {
   const teacher = await school.newUser();
 
   const log = await logOf(() => teacher.delete("/notes/Sam?studentId=Sam"));

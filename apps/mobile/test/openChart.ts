@@ -19,6 +19,14 @@ export async function openChart(place = schoolWithChart()) {
   return place;
 }
 
+export const TODAYS_HEADER = /^Thursday, October 8/;
+
+export async function openToday(place = schoolWithChart()) {
+  await openChart(place);
+  await tap(TODAYS_HEADER);
+  return place;
+}
+
 /** Matches a cell's spoken name, whatever its state. */
 export const cell = (goal: string, weekday: string) =>
   new RegExp(`^${goal}, ${weekday}, `);

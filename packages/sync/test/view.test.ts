@@ -27,7 +27,7 @@ test("a renamed student moves to their new place", async () => {
   expect(phone.names()).toEqual(["Ash", "Kai"]);
 });
 
-test("notes run newest first, by date, then by when they were logged", async () => {
+test("notes run newest first, with the time of logging settling a tie", async () => {
   const { phone, sam } = await classroom();
   await phone.logNote(sam, { text: "Morning" });
   await pass(MINUTE);

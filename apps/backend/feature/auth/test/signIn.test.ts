@@ -16,7 +16,7 @@ function logOut({ refreshToken }: { refreshToken: string }) {
 }
 
 describe("logging in", () => {
-  test("gives two tokens with the user, and nothing more", async () => {
+  test("gives only two tokens with the user", async () => {
     const { email } = await school.newUser();
 
     const { body } = await school.logIn(email);
